@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native'
+import { Text, type TextProps } from 'react-native-paper'
+
+import { useToneColors, type Tone } from '../theme/theme'
+
+interface AppTextProps extends TextProps<never> {
+    tone?: Tone
+}
+
+/** Paper's Text with a tone and tabular figures. */
+export function AppText({
+    tone = 'default',
+    variant = 'bodyMedium',
+    style,
+    ...textProps
+}: AppTextProps) {
+    const { text } = useToneColors(tone)
+    return (
+        <Text
+            variant={variant}
+            maxFontSizeMultiplier={2}
+            style={[styles.text, { color: text }, style]}
+            {...textProps}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    text: { fontVariant: ['tabular-nums'] },
+})

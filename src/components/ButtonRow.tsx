@@ -1,0 +1,23 @@
+import { Children, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+interface ButtonRowProps {
+    children: ReactNode
+}
+
+/** Buttons side by side; they stack when their labels do not fit. */
+export function ButtonRow({ children }: ButtonRowProps) {
+    return (
+        <View style={styles.row}>
+            {Children.map(
+                children,
+                (button) => button && <View style={styles.cell}>{button}</View>,
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+    cell: { flexGrow: 1, maxWidth: '100%' },
+})

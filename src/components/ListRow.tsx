@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { Icon, TouchableRipple } from 'react-native-paper'
+
+import { GUTTER } from '../theme/metrics'
+import { useAppTheme, type Tone } from '../theme/theme'
+import { AppText } from './AppText'
+
+interface ListRowProps extends Pick<
+    ViewProps,
+    | 'role'
+    | 'aria-label'
+    | 'aria-checked'
+    | 'accessibilityHint'
+    | 'accessibilityActions'
+    | 'onAccessibilityAction'
+> {
+    title: string
+    titleTone?: Tone
+    /** A string, or elements such as badges. */
+    description?: ReactNode
+    leading?: ReactNode
+    trailing?: ReactNode
+    hasChevron?: boolean
+    onPress?: () => void
+}
+
+export function ListRow({
+    title,
+    titleTone,
+    description,
+    leading,
+    trailing,
+    hasChevron = false,
+    onPress,
+    ...accessibilityProps
+}: ListRowProps) {
+    const { colors } = useAppTheme()
+    const isDescriptionText = typeof description === 'string'
+
+    const content = (
+        <View style={styles.row}>
+            {leading}
+            <View style={styles.text}>
+                <AppText variant="titleMedium" tone={titleTone}>
+                    {title}
+                </AppText>
+                {isDescriptionText ? (
+                    <AppText variant="bodySmall" tone="muted">
+                        {description}
+                    </AppText>
+                ) : (
+                    description
+                )}
+            </View>
+            {trailing}
+            {hasChevron && (
+                <Icon
+                    source="chevron-right"
+                    size={24}
+                    color={colors.onSurfaceVariant}
+                />
+            )}
+        </View>
+    )
+
+    if (!onPress) return content
+    return (
+        <TouchableRipple
+            role="button"
+            aria-label={isDescriptionText ? `${title}, ${description}` : title}
+            onPress={onPress}
+            {...accessibilityProps}
+        >
+            {content}
+        </TouchableRipple>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 14,
+        minHeight: 60,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+    },
+    text: { flex: 1, gap: 1 },
+})
