@@ -3,7 +3,7 @@ import { Text, type TextProps } from 'react-native-paper'
 
 import { useToneColors, type Tone } from '../theme/theme'
 
-interface AppTextProps extends TextProps<never> {
+interface AppTextProps extends Omit<TextProps<never>, 'ref'> {
     tone?: Tone
 }
 
