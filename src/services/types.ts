@@ -5,6 +5,9 @@ import type { ColorScheme, MaterialPalette } from '../theme/palette'
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
+/** A fixed ID makes scheduling idempotent, so an app kill cannot leave two reminders. */
+export const WEEKLY_REMINDER_ID = 'weekly-reminder'
+
 export interface IdGenerator {
     createRecordId: () => string
     /** Returns 32 random bytes as hex. */
@@ -26,12 +29,33 @@ export interface CrashReporter {
     reportError: (error: unknown) => void
 }
 
+export interface OneTimeNotification {
+    id: string
+    date: Date
+    title: string
+    body: string
+}
+
+/** Local notifications. Scheduling under an ID that is already scheduled replaces that request. */
 export interface Notifier {
     getPermissionStatus: () => Promise<PermissionStatus>
     requestPermission: () => Promise<PermissionStatus>
-    /** Schedules the weekly reminder and returns its ID. `weekday` 1 is Sunday; `time` is HH:mm. */
+    /** Schedules the weekly reminder as `WEEKLY_REMINDER_ID`. `weekday` 1 is Sunday; `time` is HH:mm. */
     schedule: (weekday: number, time: string, body: string) => Promise<string>
+    scheduleOnce: (notification: OneTimeNotification) => Promise<void>
+    /** The IDs of the notifications that are scheduled, or delivered and still shown. */
+    getActiveIds: () => Promise<string[]>
+    /** Unschedules the notification and removes it from the notification center. */
     cancel: (id: string) => Promise<void>
+    /** Reports each tap once, including the tap that launched the app. Returns the function that unsubscribes. */
+    subscribeToTaps: (listener: (id: string) => void) => () => void
+}
+
+/** The "Start drive" item in the menu of the app's launcher icon. */
+export interface QuickAction {
+    setIsAvailable: (isAvailable: boolean) => Promise<void>
+    /** Reports each use once, including the use that launched the app. Returns the function that unsubscribes. */
+    subscribe: (listener: () => void) => () => void
 }
 
 export interface Exporter {
@@ -78,6 +102,9 @@ export interface Services {
     exporter: Exporter
     haptics: Haptics
     linkOpener: LinkOpener
+    quickAction: QuickAction
+    /** Colors the native view behind the app, which shows during transitions. */
+    setRootBackgroundColor: (color: string) => Promise<void>
     getPalette: (scheme: ColorScheme) => MaterialPalette
     /** Keeps the screen on while it is mounted. */
     KeepAwake: ComponentType
