@@ -29,23 +29,19 @@ function getSolarDaylight(
     epochMs: number,
     { lat, lon }: Position,
 ): Interval | null {
-    const { solarNoon, sunrise, sunset, alwaysUp } = getTimes(
+    const { solarNoon, sunrise, sunset, alwaysDown } = getTimes(
         new Date(epochMs),
         lat,
         lon,
     )
+    if (alwaysDown) return null
+    // A null event means midnight sun on that side of noon. Its first and last day have one null.
     const noonMs = solarNoon.getTime()
-    const knownEvent = sunrise ?? sunset
-    if (!knownEvent && !alwaysUp) return null
-    // On the first and last day of a polar season suncalc returns only one of the two events.
-    const knownHalfDayMs = knownEvent
-        ? Math.abs(knownEvent.getTime() - noonMs)
-        : Infinity
-    const halfDayMs =
-        knownHalfDayMs > MS_PER_DAY / 4 ? POLAR_HALF_DAY_MS : knownHalfDayMs
     return {
-        startMs: roundToMinute(sunrise?.getTime() ?? noonMs - halfDayMs),
-        endMs: roundToMinute(sunset?.getTime() ?? noonMs + halfDayMs),
+        startMs: roundToMinute(
+            sunrise?.getTime() ?? noonMs - POLAR_HALF_DAY_MS,
+        ),
+        endMs: roundToMinute(sunset?.getTime() ?? noonMs + POLAR_HALF_DAY_MS),
     }
 }
 
