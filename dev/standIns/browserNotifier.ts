@@ -4,6 +4,7 @@ import { setDay } from 'date-fns/setDay'
 
 import {
     WEEKLY_REMINDER_ID,
+    WEEKLY_REMINDER_TITLE,
     type Notifier,
     type OneTimeNotification,
     type PermissionStatus,
@@ -76,7 +77,7 @@ export function createBrowserNotifier(
             await scheduleOnce({
                 id: WEEKLY_REMINDER_ID,
                 date: findNextOccurrence(weekday, time),
-                title: 'Weekly reminder',
+                title: WEEKLY_REMINDER_TITLE,
                 body,
             })
             return WEEKLY_REMINDER_ID

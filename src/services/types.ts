@@ -5,6 +5,7 @@ import type { ColorScheme, MaterialPalette } from '../theme/palette'
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied'
 
+export const WEEKLY_REMINDER_TITLE = 'Time for a practice drive?'
 /** A fixed ID makes scheduling idempotent, so an app kill cannot leave two reminders. */
 export const WEEKLY_REMINDER_ID = 'weekly-reminder'
 
