@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto'
+import type { Context } from 'hono'
 import { createMiddleware } from 'hono/factory'
 import { UUID_PATTERN } from '../records/fieldSchemas.ts'
 import { ApiError } from './apiError.ts'
@@ -29,9 +30,7 @@ const requireDevice = createMiddleware<{ Variables: { deviceHash: string } }>(
     },
 )
 
-const requireCredentials = createMiddleware<{
-    Variables: { credentials: Credentials }
-}>((c, next) => {
+function parseCredentials(c: Context): Credentials {
     const deviceHash = parseDeviceHash(c.req.header('Authorization'))
     const familyId = c.req.header('X-Family-Id') ?? ''
     if (!UUID_PATTERN.test(familyId)) {
@@ -40,17 +39,27 @@ const requireCredentials = createMiddleware<{
             'X-Family-Id must be a lowercase UUID.',
         )
     }
-    c.set('credentials', { familyId, deviceHash })
+    return { familyId, deviceHash }
+}
+
+interface MemberEnv {
+    Variables: { credentials: Credentials }
+}
+
+const requireCredentials = createMiddleware<MemberEnv>((c, next) => {
+    c.set('credentials', parseCredentials(c))
     return next()
 })
 
-const requireOwnFamilyPath = createMiddleware((c, next) => {
-    if (c.req.param('id') !== c.req.header('X-Family-Id')) {
+const requirePathCredentials = createMiddleware<MemberEnv>((c, next) => {
+    const credentials = parseCredentials(c)
+    if (c.req.param('id') !== credentials.familyId) {
         throw new ApiError(
             'unknown_device',
             'The family ID in the path differs from X-Family-Id.',
         )
     }
+    c.set('credentials', credentials)
     return next()
 })
 
@@ -69,8 +78,5 @@ export const memberAccess = {
 /** Route options for a path under `/families/{id}`. */
 export const familyAccess = {
     security: memberAccess.security,
-    middleware: [requireCredentials, requireOwnFamilyPath] as [
-        typeof requireCredentials,
-        typeof requireOwnFamilyPath,
-    ],
+    middleware: requirePathCredentials,
 }

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi'
 import { idSchema } from '../records/fieldSchemas.ts'
 import {
+    ApiError,
     apiErrorSchema,
     describeErrorCode,
     type ErrorCode,
@@ -31,5 +32,17 @@ export function describeResponses<Schema extends z.ZodType>(
             ].join(', '),
             content: { 'application/json': { schema: apiErrorSchema } },
         },
+    }
+}
+
+export function requireMatchingId(
+    params: { id: string },
+    body: { id: string },
+) {
+    if (params.id !== body.id) {
+        throw new ApiError(
+            'invalid_request',
+            'id: Must equal the ID in the path',
+        )
     }
 }

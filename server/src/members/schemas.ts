@@ -27,3 +27,4 @@ export const memberSchema = z
     .openapi('Member')
 
 export type Member = z.infer<typeof memberSchema>
+export type MemberInput = z.infer<typeof memberInputSchema>

@@ -1,0 +1,95 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres'
+import pg from 'pg'
+import type { Logger } from 'pino'
+import type { Env } from '../env.ts'
+
+/** Drizzle bound to the pool, or to the connection of one transaction. */
+export type Orm = NodePgDatabase
+
+export type Database = ReturnType<typeof createDatabase>
+
+export const CONNECTION_OPTIONS = {
+    application_name: 'rightseat',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+}
+
+/**
+ * Runs `create` once per key. Building a Drizzle query costs more CPU than
+ * running it, so frequent queries are prepared once per connection.
+ */
+export function memoize<Key extends object, Value>(
+    create: (key: Key) => Value,
+) {
+    const cache = new WeakMap<Key, Value>()
+    return (key: Key) => {
+        const value = cache.get(key) ?? create(key)
+        cache.set(key, value)
+        return value
+    }
+}
+
+const getOrm = memoize((client: pg.Pool | pg.PoolClient): Orm =>
+    drizzle({ client, casing: 'snake_case' }),
+)
+
+export function createDatabase(env: Env, logger: Logger) {
+    const pool = new pg.Pool({
+        ...CONNECTION_OPTIONS,
+        connectionString: env.DATABASE_URL,
+        max: env.DATABASE_POOL_SIZE,
+        options: '-c TimeZone=UTC -c DateStyle=ISO',
+        statement_timeout: 10_000,
+        query_timeout: 15_000,
+        // A stalled process must not keep a family's row locked.
+        idle_in_transaction_session_timeout: 10_000,
+    })
+
+    // An error event with no listener ends the process. The pool emits it for
+    // idle connections only, so each connection needs its own listener too.
+    pool.on('error', (error) => {
+        logger.warn({ error }, 'idle database connection removed')
+    })
+    pool.on('connect', (client) => {
+        client.on('error', (error) => {
+            logger.warn({ error }, 'database connection lost')
+        })
+    })
+
+    // Drizzle's transaction() makes a new Orm each time, which would discard
+    // the prepared queries.
+    async function runBetween<Result>(
+        beginStatement: string,
+        runQueries: (orm: Orm) => Promise<Result>,
+    ) {
+        const client = await pool.connect()
+        let isTransactionOpen = true
+        try {
+            await client.query(beginStatement)
+            const result = await runQueries(getOrm(client))
+            await client.query('commit')
+            isTransactionOpen = false
+            return result
+        } catch (error) {
+            await client.query('rollback')
+            isTransactionOpen = false
+            throw error
+        } finally {
+            // true closes the connection instead of reusing it.
+            client.release(isTransactionOpen)
+        }
+    }
+
+    return {
+        pool,
+        orm: getOrm(pool),
+        runTransaction: <Result>(runQueries: (orm: Orm) => Promise<Result>) =>
+            runBetween('begin isolation level read committed', runQueries),
+        readSnapshot: <Result>(runQueries: (orm: Orm) => Promise<Result>) =>
+            runBetween(
+                'begin isolation level repeatable read read only',
+                runQueries,
+            ),
+    }
+}

@@ -1,0 +1,72 @@
+import { afterAll, beforeAll, expect, inject } from 'vitest'
+import { openDependencies, type Dependencies } from '../src/dependencies.ts'
+import { parseSettings } from '../src/env.ts'
+import { createLogger } from '../src/logger.ts'
+import { startHttpServer } from '../src/server.ts'
+import { TEST_SETTINGS } from './serverProcess.ts'
+
+type TestServer = Awaited<ReturnType<typeof startTestServer>>
+
+/** A server in the test's own process, on a free loopback port. */
+export async function startTestServer(
+    settings: Record<string, string> = {},
+    overrides: Partial<Dependencies> = {},
+) {
+    const env = parseSettings({
+        ...TEST_SETTINGS,
+        DATABASE_URL: inject('databaseUrl'),
+        PORT: '0',
+        ...settings,
+    })
+    const logLines: string[] = []
+    const logger = createLogger('debug', {
+        write: (line) => logLines.push(line),
+    })
+    const { dependencies, close } = await openDependencies(env, logger)
+    const httpServer = await startHttpServer(env, {
+        ...dependencies,
+        ...overrides,
+    })
+
+    async function stop() {
+        await httpServer.stop()
+        await close()
+    }
+
+    return {
+        url: `http://127.0.0.1:${httpServer.port}`,
+        databaseUrl: env.DATABASE_URL,
+        dependencies,
+        logLines,
+        stop,
+        [Symbol.asyncDispose]: stop,
+    }
+}
+
+/** One server for the tests of a file. Its fields are set before the first. */
+export function setUpTestServer(settings?: Record<string, string>) {
+    const server = {} as TestServer
+    beforeAll(async () => {
+        Object.assign(server, await startTestServer(settings))
+    })
+    afterAll(() => server.stop())
+    return server
+}
+
+/** Resolves when `count` long polls have read once and wait for a change. */
+export async function waitForLongPolls(
+    { dependencies }: TestServer,
+    count: number,
+) {
+    const {
+        longPolls,
+        database: { pool },
+    } = dependencies
+    await expect
+        .poll(() => ({
+            openCount: longPolls.openCount,
+            busyConnectionCount:
+                pool.totalCount - pool.idleCount + pool.waitingCount,
+        }))
+        .toEqual({ openCount: count, busyConnectionCount: 0 })
+}
