@@ -13,13 +13,16 @@ import { putDriveRoute } from './routes.ts'
 import { driveQueries, toDrive } from './rows.ts'
 import type { DriveInput } from './schemas.ts'
 
-function isRunning(drive: DriveInput) {
-    return drive.status === 'running' && !drive.deleted
+/** Running, then discarded while running, then ended. */
+function getStageRank(drive: DriveInput) {
+    if (drive.status === 'done') return 2
+    return drive.deleted ? 1 : 0
 }
 
-/** A late edit of a running drive must not restart one that has ended. */
+/** A phone that has not seen a drive end must not restart or discard it. */
 function isNewerDrive(input: DriveInput, stored: DriveInput) {
-    if (isRunning(input) !== isRunning(stored)) return isRunning(stored)
+    const rankDifference = getStageRank(input) - getStageRank(stored)
+    if (rankDifference !== 0) return rankDifference > 0
     return input.updatedAt > stored.updatedAt
 }
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest'
-import { buildMember } from '../../test/builders.ts'
+import { BASE_TIME, buildMember } from '../../test/builders.ts'
 import {
     createFamily,
     getOutcome,
@@ -134,6 +134,19 @@ describe("joining under a member's name", () => {
         })
     })
 
+    it('sets joinedAt, so that other phones can announce the join', async () => {
+        await owner.put('members', buildMember())
+
+        const { body } = await newPhone.join(owner.code, {
+            ...takeover,
+            name: 'Grandpa Joe',
+        })
+
+        expect(Date.parse(body.member.joinedAt)).toBeGreaterThan(
+            Date.parse(BASE_TIME),
+        )
+    })
+
     it('prefers the member without a phone when two have the name', async () => {
         const supervisor = buildMember({ name: 'Dana' })
         await owner.put('members', supervisor)
@@ -156,6 +169,25 @@ describe('joining again', () => {
         await formerPhone.join(owner.code)
 
         expect(await getActiveNames(formerPhone)).toEqual(['Dana', 'Lee'])
+    })
+
+    it('accepts the code of the expected family', async () => {
+        const reply = await formerPhone.join(owner.code, {
+            expectedFamilyId: owner.familyId,
+        })
+
+        expect(getOutcome(reply)).toBe('200')
+    })
+
+    it('adds no member to a family other than the expected one', async () => {
+        const stranger = await createFamily(server)
+
+        const reply = await formerPhone.join(stranger.code, {
+            expectedFamilyId: owner.familyId,
+        })
+
+        expect(getOutcome(reply)).toBe('409 different_family')
+        expect(await getActiveNames(stranger)).toEqual(['Dana'])
     })
 
     it('reactivates the member for a new device', async () => {

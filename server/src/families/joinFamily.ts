@@ -76,5 +76,11 @@ export async function joinFamily(orm: Orm, request: JoinRequest) {
     if (!family) {
         throw new ApiError('code_not_found', 'No family has this code.')
     }
+    if ((request.expectedFamilyId ?? family.id) !== family.id) {
+        throw new ApiError(
+            'different_family',
+            'The code belongs to a family other than expectedFamilyId.',
+        )
+    }
     return { family, member: await addMember(orm, family.id, request) }
 }

@@ -36,7 +36,13 @@ export const joinFamilyRoute = createRoute({
     responses: describeResponses(
         membershipSchema,
         'The family and member. The member ID may differ from memberId.',
-        ['code_not_found', 'member_exists', 'member_limit', 'too_many_joins'],
+        [
+            'code_not_found',
+            'different_family',
+            'member_exists',
+            'member_limit',
+            'too_many_joins',
+        ],
     ),
 })
 

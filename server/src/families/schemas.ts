@@ -31,6 +31,9 @@ export const joinFamilyInputSchema = z
             .max(64)
             .describe('Case, spaces and dashes are ignored.'),
         ...newMemberFields,
+        expectedFamilyId: idSchema
+            .optional()
+            .describe('Refuses the code of any other family.'),
         replacesExistingMember: z
             .boolean()
             .optional()

@@ -12,6 +12,7 @@ const STATUS_BY_CODE = {
     code_not_found: 404,
     member_not_found: 404,
     family_exists: 409,
+    different_family: 409,
     member_exists: 409,
     last_adult: 409,
     other_adults_remain: 409,

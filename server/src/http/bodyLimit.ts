@@ -1,5 +1,5 @@
 import { bodyLimit } from 'hono/body-limit'
-import { createMiddleware } from 'hono/factory'
+import { defineMiddleware } from 'hono/handler'
 import { MAX_BODY_BYTES } from '../limits.ts'
 import { ApiError } from './apiError.ts'
 
@@ -17,7 +17,7 @@ const limitBodyStream = bodyLimit({
  * hono/body-limit wraps every body in a web stream, which is slow. A body
  * with a Content-Length within the limit does not need it.
  */
-export const limitBodySize = createMiddleware((c, next) =>
+export const limitBodySize = defineMiddleware((c, next) =>
     Number(c.req.header('Content-Length')) <= MAX_BODY_BYTES
         ? next()
         : limitBodyStream(c, next),

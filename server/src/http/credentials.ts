@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto'
 import type { Context } from 'hono'
-import { createMiddleware } from 'hono/factory'
+import { defineMiddleware } from 'hono/handler'
 import { UUID_PATTERN } from '../records/fieldSchemas.ts'
 import { ApiError } from './apiError.ts'
 
@@ -23,7 +23,7 @@ function parseDeviceHash(authorization = '') {
     return hash('sha256', deviceId.toLowerCase())
 }
 
-const requireDevice = createMiddleware<{ Variables: { deviceHash: string } }>(
+const requireDevice = defineMiddleware<{ Variables: { deviceHash: string } }>(
     (c, next) => {
         c.set('deviceHash', parseDeviceHash(c.req.header('Authorization')))
         return next()
@@ -46,12 +46,12 @@ interface MemberEnv {
     Variables: { credentials: Credentials }
 }
 
-const requireCredentials = createMiddleware<MemberEnv>((c, next) => {
+const requireCredentials = defineMiddleware<MemberEnv>((c, next) => {
     c.set('credentials', parseCredentials(c))
     return next()
 })
 
-const requirePathCredentials = createMiddleware<MemberEnv>((c, next) => {
+const requirePathCredentials = defineMiddleware<MemberEnv>((c, next) => {
     const credentials = parseCredentials(c)
     if (c.req.param('id') !== credentials.familyId) {
         throw new ApiError(

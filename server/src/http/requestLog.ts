@@ -1,4 +1,4 @@
-import { createMiddleware } from 'hono/factory'
+import { defineMiddleware } from 'hono/handler'
 import { routePath } from 'hono/route'
 import type { Logger } from 'pino'
 import { ApiError } from './apiError.ts'
@@ -8,7 +8,7 @@ import { ApiError } from './apiError.ts'
  * (polls and health checks) are too frequent for the default level.
  */
 export function logRequests(logger: Logger) {
-    return createMiddleware(async (c, next) => {
+    return defineMiddleware(async (c, next) => {
         const startMs = performance.now()
         await next()
         const { method } = c.req
@@ -18,7 +18,7 @@ export function logRequests(logger: Logger) {
         logger[level](
             {
                 method,
-                route: routePath(c),
+                route: routePath(c, -1),
                 status,
                 errorCode:
                     c.error instanceof ApiError ? c.error.code : undefined,
