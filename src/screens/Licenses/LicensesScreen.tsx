@@ -1,0 +1,96 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { AppDialog } from '../../components/AppDialog'
+import { AppHeader } from '../../components/AppHeader'
+import { AppText } from '../../components/AppText'
+import { Card } from '../../components/Card'
+import { InfoNote } from '../../components/InfoNote'
+import { ListRow } from '../../components/ListRow'
+import { contentStyles, ScreenLayout } from '../../components/ScreenLayout'
+import { CARD_RADIUS, GUTTER, SECTION_GAP } from '../../theme/metrics'
+import licenses from './licenses.json'
+
+const { packages } = licenses
+const termsByLicense: Record<string, string> = licenses.termsByLicense
+
+type Package = (typeof packages)[number]
+
+export function LicensesScreen() {
+    const insets = useSafeAreaInsets()
+    const [openPackage, setOpenPackage] = useState<Package | null>(null)
+
+    return (
+        <ScreenLayout
+            header={<AppHeader title="Licenses" />}
+            isScrollable={false}
+        >
+            <View style={[contentStyles.column, styles.list]}>
+                <FlashList
+                    data={packages}
+                    keyExtractor={({ name }) => name}
+                    contentContainerStyle={{
+                        paddingBottom: GUTTER + insets.bottom,
+                    }}
+                    ListHeaderComponent={
+                        <InfoNote text="Rightseat is built with these open-source packages. Its icons are Material Design Icons by Pictogrammers, under the Apache License 2.0." />
+                    }
+                    ListHeaderComponentStyle={styles.note}
+                    renderItem={({ item, index }) => (
+                        <Card
+                            isPadded={false}
+                            style={[
+                                styles.row,
+                                index === 0 && styles.firstRow,
+                                index === packages.length - 1 && styles.lastRow,
+                            ]}
+                        >
+                            {index > 0 && <Divider bold />}
+                            <ListRow
+                                title={item.name}
+                                description={item.license}
+                                hasChevron
+                                onPress={() => {
+                                    setOpenPackage(item)
+                                }}
+                            />
+                        </Card>
+                    )}
+                />
+            </View>
+            {openPackage && (
+                <AppDialog
+                    title={openPackage.name}
+                    dismissLabel="Close"
+                    onDismiss={() => {
+                        setOpenPackage(null)
+                    }}
+                >
+                    {openPackage.copyright ? (
+                        <AppText>{openPackage.copyright}</AppText>
+                    ) : null}
+                    <AppText variant="bodySmall" tone="muted">
+                        {termsByLicense[openPackage.license]}
+                    </AppText>
+                </AppDialog>
+            )}
+        </ScreenLayout>
+    )
+}
+
+const styles = StyleSheet.create({
+    list: { flex: 1 },
+    note: { paddingBottom: SECTION_GAP },
+    row: { borderRadius: 0 },
+    firstRow: {
+        borderTopLeftRadius: CARD_RADIUS,
+        borderTopRightRadius: CARD_RADIUS,
+    },
+    lastRow: {
+        borderBottomLeftRadius: CARD_RADIUS,
+        borderBottomRightRadius: CARD_RADIUS,
+    },
+})

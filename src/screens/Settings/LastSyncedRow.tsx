@@ -1,0 +1,40 @@
+import { IconAvatar } from '../../components/IconAvatar'
+import { ListRow } from '../../components/ListRow'
+import { formatTimestamp } from '../../domain/formatDate'
+import { useNow } from '../../hooks/useNow'
+import {
+    useIsOffline,
+    useLastSyncedAtMs,
+    useUnsentRecords,
+} from '../../store/hooks'
+
+export function LastSyncedRow() {
+    const lastSyncedAtMs = useLastSyncedAtMs()
+    const isOffline = useIsOffline()
+    const unsentCount = useUnsentRecords().length
+    const now = useNow()
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
+
+    const parts = [
+        lastSyncedAtMs === null
+            ? 'Not yet'
+            : formatTimestamp(new Date(lastSyncedAtMs), now, timeZone),
+        isOffline && 'Offline',
+        unsentCount > 0 &&
+            `${unsentCount} ${unsentCount === 1 ? 'change' : 'changes'} not synced`,
+    ]
+    const onlineIcon =
+        unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'
+
+    return (
+        <ListRow
+            title="Last synced"
+            description={parts.filter(Boolean).join(' · ')}
+            leading={
+                <IconAvatar
+                    icon={isOffline ? 'cloud-off-outline' : onlineIcon}
+                />
+            }
+        />
+    )
+}
