@@ -68,7 +68,8 @@ export function describeCapStatus(
     if (reachedAtMs > endMs + NOTICE_LEAD_MS) return null
 
     const rule = describeAdjustment('cap', log.goal)
+    const periodName = cap.period === 'day' ? 'today' : 'this week'
     return reachedAtMs <= endMs
-        ? `${rule} You’ve reached that ${cap.period === 'day' ? 'today' : 'this week'}.`
+        ? `${rule} You’ve reached that ${periodName}.`
         : `${rule} You reach that at ${formatTime(reachedAtMs, drive.timeZone, phoneTimeZone)}.`
 }

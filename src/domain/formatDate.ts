@@ -78,7 +78,8 @@ export function formatWeekdayDate(date: LocalDate, today?: LocalDate): string {
 
 /** "October 2026" for `YYYY-MM`. */
 export function formatMonthYear(yearMonth: string): string {
-    return `${getDateNames(`${yearMonth}-01`).month} ${yearMonth.slice(0, 4)}`
+    const { month } = getDateNames(`${yearMonth}-01`)
+    return `${month} ${yearMonth.slice(0, 4)}`
 }
 
 function findRelativeDayName(

@@ -1,8 +1,12 @@
+/* eslint-disable sonarjs/redundant-type-aliases -- the aliases state each string's format in signatures */
+
 /** A calendar date with no zone, as `YYYY-MM-DD`. Two dates compare as strings. */
 export type LocalDate = string
 
 /** A wall-clock time with no zone, as 24-hour `HH:mm`. */
 export type LocalTime = string
+
+/* eslint-enable sonarjs/redundant-type-aliases */
 
 export const MS_PER_MINUTE = 60_000
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE

@@ -22,7 +22,7 @@ export function buildReminderBody(logs: readonly CountedLog[]): string | null {
         const progress = calculateProgress(log)
         if (progress.minutesToGo === 0) return []
         const line = describeHoursToGo(progress, log)
-        return logs.length > 1 ? `${log.teen.name}: ${line}` : line
+        return logs.length > 1 ? [`${log.teen.name}: ${line}`] : [line]
     })
     return lines.length > 0 ? lines.join('\n') : null
 }

@@ -14,9 +14,9 @@ export function rejectValue(error: string): { isValid: false; error: string } {
     return { isValid: false, error }
 }
 
-/** The length that the name and note limits apply to, as the server measures it. */
+/** The length in code points, which is how the server measures a name or a note. */
 export function countCharacters(text: string): number {
-    return text.length
+    return Array.from(text).length
 }
 
 /** One line of well-formed text: control characters and runs of white space become one space. */
