@@ -1,0 +1,162 @@
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+
+import type { CountedDrive } from '../domain/countedDrive'
+import { describeCountedPart } from '../domain/describeDrive'
+import { formatConditions } from '../domain/drive'
+import {
+    formatRelativeDay,
+    formatTime,
+    formatTimeRange,
+} from '../domain/formatDate'
+import { formatDuration, formatDurationInWords } from '../domain/formatDuration'
+import type { LocalDate } from '../domain/localDate'
+import { OVERLAP_MESSAGE } from '../domain/overlap'
+import { getMemberName } from '../domain/supervisors'
+import { useOpenDrive } from '../hooks/useOpenDrive'
+import { usePhoneTimeZone } from '../hooks/usePhoneTimeZone'
+import { useMembers, useSyncStatus } from '../store/hooks'
+import { GUTTER } from '../theme/metrics'
+import { AppText } from './AppText'
+import { Badge } from './Badge'
+import { DriveIcon } from './DriveIcon'
+import { getSyncLabel, SyncBadge } from './SyncBadge'
+
+interface DriveRowProps extends Pick<
+    ViewProps,
+    'accessibilityActions' | 'onAccessibilityAction'
+> {
+    countedDrive: CountedDrive
+    /** `recent` is titled by its day. `log` stands under a day header, so it is titled by its times. */
+    variant: 'recent' | 'log'
+    /** Today in the teen's time zone. */
+    today: LocalDate
+}
+
+/** An ended drive. A tap opens it for editing. */
+export function DriveRow({
+    countedDrive,
+    variant,
+    today,
+    ...accessibilityProps
+}: DriveRowProps) {
+    const { drive, date, isOverlapping } = countedDrive
+    const openDrive = useOpenDrive()
+    const phoneTimeZone = usePhoneTimeZone()
+    const supervisorName = getMemberName(useMembers(), drive.supervisorId)
+    const syncStatus = useSyncStatus('drives', drive.id)
+
+    const isInLog = variant === 'log'
+    const day = formatRelativeDay(date, today)
+    const times = isInLog
+        ? formatTimeRange(drive, phoneTimeZone)
+        : formatTime(drive.start, drive.timeZone, phoneTimeZone)
+    const conditions = formatConditions(drive)
+    const details = isInLog
+        ? [supervisorName, conditions, drive.note]
+        : [times, supervisorName, conditions]
+    const countedPart = isInLog ? describeCountedPart(countedDrive) : null
+    const refusalReason =
+        syncStatus.type === 'refused' ? syncStatus.reason : null
+    const labelParts = [
+        day,
+        isInLog && times,
+        ...details,
+        formatDurationInWords(drive.minutes),
+        drive.nightMinutes > 0 &&
+            `${formatDurationInWords(drive.nightMinutes)} at night`,
+        countedPart,
+        isOverlapping && OVERLAP_MESSAGE,
+        getSyncLabel(syncStatus),
+        refusalReason,
+    ]
+
+    return (
+        <TouchableRipple
+            role="button"
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            accessibilityHint="Opens the drive for editing"
+            onPress={() => {
+                openDrive(drive.id)
+            }}
+            {...accessibilityProps}
+        >
+            <View style={styles.row}>
+                <DriveIcon drive={drive} />
+                <View style={styles.content}>
+                    <View style={styles.columns}>
+                        <View style={styles.text}>
+                            <AppText variant="titleMedium">
+                                {isInLog ? times : day}
+                            </AppText>
+                            <View style={styles.details}>
+                                <AppText
+                                    variant="bodySmall"
+                                    tone="muted"
+                                    numberOfLines={3}
+                                    style={styles.detailsText}
+                                >
+                                    {details.filter(Boolean).join(' · ')}
+                                </AppText>
+                                <SyncBadge kind="drives" id={drive.id} />
+                            </View>
+                        </View>
+                        <View style={styles.durations}>
+                            <AppText
+                                variant="titleMedium"
+                                style={styles.duration}
+                            >
+                                {formatDuration(drive.minutes)}
+                            </AppText>
+                            {drive.nightMinutes > 0 && (
+                                <AppText
+                                    variant="bodySmall"
+                                    tone="night"
+                                    style={styles.duration}
+                                >
+                                    {formatDuration(drive.nightMinutes)} night
+                                </AppText>
+                            )}
+                        </View>
+                    </View>
+                    {countedPart !== null && (
+                        <AppText variant="bodySmall" tone="muted">
+                            {countedPart}
+                        </AppText>
+                    )}
+                    {isOverlapping && (
+                        <Badge label={OVERLAP_MESSAGE} tone="error" />
+                    )}
+                    {refusalReason !== null && (
+                        <AppText variant="bodySmall" tone="error">
+                            {refusalReason}
+                        </AppText>
+                    )}
+                </View>
+            </View>
+        </TouchableRipple>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 14,
+        minHeight: 62,
+        paddingHorizontal: GUTTER,
+        paddingVertical: 10,
+    },
+    content: { flex: 1, gap: 3 },
+    columns: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    text: { flex: 1, gap: 1 },
+    details: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: 6,
+        rowGap: 3,
+    },
+    detailsText: { flexShrink: 1 },
+    durations: { maxWidth: '42%', gap: 1 },
+    duration: { textAlign: 'right' },
+})
