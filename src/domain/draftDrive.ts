@@ -1,4 +1,4 @@
-import { listCountingReasons } from './countingReasons'
+import { describeAdjustment, listCountingReasons } from './countingReasons'
 import { formatDuration } from './formatDuration'
 import type { Drive, Teen } from './records'
 import { getCountedLog, sumTotals, type LoggedAndCounted } from './totals'
@@ -8,29 +8,46 @@ export interface DraftCount extends LoggedAndCounted {
     note: string | null
 }
 
+function describeCountedAmount({ logged, counted }: LoggedAndCounted): string {
+    const total = formatDuration(counted.totalMinutes)
+    const night = formatDuration(counted.nightMinutes)
+    if (counted.nightMinutes === logged.nightMinutes) return `${total} counted.`
+    return counted.totalMinutes === logged.totalMinutes
+        ? `${night} counted as night.`
+        : `${total} counted, ${night} as night.`
+}
+
 /** What an ended but unsaved drive would count among `drives`, replacing its stored version. */
 export function countDraftDrive(
     teen: Teen,
     drives: readonly Drive[],
     draft: Drive,
 ): DraftCount {
-    const log = getCountedLog(teen, [
-        ...drives.filter(({ id }) => id !== draft.id),
-        draft,
-    ])
+    const otherDrives = drives.filter(({ id }) => id !== draft.id)
+    const log = getCountedLog(teen, [...otherDrives, draft])
     const draftCounts = log.drives.filter(({ drive }) => drive === draft)
-    const { logged, counted } = sumTotals(draftCounts)
+    const totals = sumTotals(draftCounts)
     const reasons = listCountingReasons(draftCounts, log.goal)
-    if (reasons.length === 0) return { logged, counted, note: null }
 
-    const total = formatDuration(counted.totalMinutes)
-    const night = formatDuration(counted.nightMinutes)
-    let amount = `${total} counted.`
-    if (counted.nightMinutes !== logged.nightMinutes) {
-        amount =
-            counted.totalMinutes === logged.totalMinutes
-                ? `${night} counted as night.`
-                : `${total} counted, ${night} as night.`
+    // Under a cap, a drive can count in full by displacing other drives' minutes.
+    const addedMinutes =
+        log.counted.totalMinutes -
+        getCountedLog(teen, otherDrives).counted.totalMinutes
+    if (
+        addedMinutes < totals.counted.totalMinutes &&
+        !draftCounts[0]?.isOverlapping
+    ) {
+        const amount = `Adds ${formatDuration(addedMinutes)} to the counted total.`
+        const sentences = new Set([
+            amount,
+            describeAdjustment('cap', log.goal),
+            ...reasons,
+        ])
+        return { ...totals, note: [...sentences].join(' ') }
     }
-    return { logged, counted, note: [amount, ...reasons].join(' ') }
+    const note =
+        reasons.length > 0
+            ? [describeCountedAmount(totals), ...reasons].join(' ')
+            : null
+    return { ...totals, note }
 }

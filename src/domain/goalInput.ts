@@ -31,7 +31,9 @@ const TOO_MANY_HOURS_MESSAGE = 'Enter 1,000 hours or fewer'
 
 function readMinutes(text: string): ParseResult<number> {
     const [, hours, minutes] =
-        /^(\d+) ?[:h] ?(\d{1,2}) ?(?:m|min)?$/.exec(text) ?? []
+        /^(\d+):(\d\d)$/.exec(text) ??
+        /^(\d+) ?h ?(\d\d?) ?(?:m|min)?$/.exec(text) ??
+        []
     if (hours !== undefined) {
         return Number(minutes) < 60
             ? acceptValue(Number(hours) * 60 + Number(minutes))

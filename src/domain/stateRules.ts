@@ -51,7 +51,7 @@ function toSearchKey(text: string): string {
     return text
         .normalize('NFD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f]|[\s.,'’-]/g, '')
+        .replace(/[\u0300-\u036f]|[\s.,'’ʻ-]/g, '')
 }
 
 /**
