@@ -38,12 +38,16 @@ export function createApp(dependencies: Dependencies) {
     registerSkillTickHandlers(app, dependencies)
     registerHealthHandlers(app, dependencies)
 
-    app.notFound(() => {
-        throw new ApiError(
-            'route_not_found',
-            'No route has this method and path.',
-        )
-    })
-    app.onError(createErrorHandler(logger))
+    const handleError = createErrorHandler(logger)
+    app.onError(handleError)
+    app.notFound((c) =>
+        handleError(
+            new ApiError(
+                'route_not_found',
+                'No route has this method and path.',
+            ),
+            c,
+        ),
+    )
     return app
 }

@@ -20,6 +20,10 @@ function isAddressList(addresses: string[]) {
     }
 }
 
+function isOrigin(text: string) {
+    return text === '*' || URL.parse(text)?.origin === text
+}
+
 const envSchema = z.object({
     DATABASE_URL: z.url({
         protocol: /^postgres(ql)?$/,
@@ -29,7 +33,10 @@ const envSchema = z.object({
     HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
-    CORS_ORIGINS: listSchema,
+    CORS_ORIGINS: listSchema.refine(
+        (origins) => origins.every(isOrigin),
+        'Expected * or origins such as https://example.com, with no path',
+    ),
     TRUSTED_PROXIES: listSchema.refine(
         isAddressList,
         'Expected IP addresses or CIDR ranges, separated by commas',

@@ -72,6 +72,7 @@ export async function startServerProcess({
         url: `http://127.0.0.1:${listeningPort}`,
         port: listeningPort,
         logLines,
+        sendSignal: (signal: NodeJS.Signals) => child.kill(signal),
         /** Resolves with the exit code, or null if the signal ended the process. */
         stop(signal: NodeJS.Signals = 'SIGTERM') {
             child.kill(signal)

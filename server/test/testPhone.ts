@@ -30,6 +30,11 @@ export class TestPhone {
         }
     }
 
+    /** The same device, calling another server process. */
+    connectTo({ url }: { url: string }) {
+        return Object.assign(new TestPhone(url), this, { url })
+    }
+
     async request(method: string, path: string, body?: unknown) {
         const response = await fetch(this.url + path, {
             method,

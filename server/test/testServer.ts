@@ -1,9 +1,11 @@
 import { afterAll, beforeAll, expect, inject } from 'vitest'
+import { migrateDatabase } from '../src/database/migrate.ts'
 import { openDependencies, type Dependencies } from '../src/dependencies.ts'
 import { parseSettings } from '../src/env.ts'
 import { createLogger } from '../src/logger.ts'
 import { startHttpServer } from '../src/server.ts'
 import { TEST_SETTINGS } from './serverProcess.ts'
+import { createTestDatabase, type TestDatabase } from './testDatabase.ts'
 
 type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
@@ -44,13 +46,24 @@ export async function startTestServer(
 }
 
 /** One server for the tests of a file. Its fields are set before the first. */
-export function setUpTestServer(settings?: Record<string, string>) {
+export function setUpTestServer() {
     const server = {} as TestServer
     beforeAll(async () => {
-        Object.assign(server, await startTestServer(settings))
+        Object.assign(server, await startTestServer())
     })
     afterAll(() => server.stop())
     return server
+}
+
+/** A migrated database for a file whose tests affect more than one family. */
+export function setUpIsolatedDatabase() {
+    const database = {} as TestDatabase
+    beforeAll(async () => {
+        Object.assign(database, await createTestDatabase())
+        await migrateDatabase(database.url)
+    })
+    afterAll(() => database.drop())
+    return database
 }
 
 /** Resolves when `count` long polls have read once and wait for a change. */
