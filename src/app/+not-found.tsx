@@ -1,0 +1,5 @@
+import { NotFoundScreen } from '../screens/Launch/NotFoundScreen'
+
+export default function NotFoundRoute() {
+    return <NotFoundScreen />
+}

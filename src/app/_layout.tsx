@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+
+import { SnackbarProvider } from '../context/SnackbarProvider'
+import { StoreProvider } from '../context/StoreProvider'
+import { ThemeProvider } from '../context/ThemeProvider'
+import { RootStack } from '../navigation/RootStack'
+import { BackgroundEffects } from '../notifications/BackgroundEffects'
+import { CrashBoundary } from '../screens/Launch/CrashBoundary'
+import { StorageGate } from '../screens/Launch/StorageGate'
+
+export default function RootLayout() {
+    return (
+        <GestureHandlerRootView style={styles.root}>
+            <KeyboardProvider>
+                {/* Above CrashBoundary, so that a crashed screen stops neither saving nor sync. */}
+                <StoreProvider>
+                    <ThemeProvider>
+                        <StorageGate>
+                            <CrashBoundary>
+                                <SnackbarProvider>
+                                    <RootStack />
+                                    <BackgroundEffects />
+                                </SnackbarProvider>
+                            </CrashBoundary>
+                        </StorageGate>
+                    </ThemeProvider>
+                </StoreProvider>
+            </KeyboardProvider>
+        </GestureHandlerRootView>
+    )
+}
+
+const styles = StyleSheet.create({
+    root: { flex: 1 },
+})
