@@ -46,7 +46,7 @@ export function formatConditions(conditions: Conditions): string {
 }
 
 /** Whether the drive is over 4 hours, so that Save asks to check the end time. */
-export function isLongDrive(drive: Drive): boolean {
+export function isLongDrive(drive: Pick<Drive, 'minutes'>): boolean {
     return drive.minutes > LONG_DRIVE_MINUTES
 }
 

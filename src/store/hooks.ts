@@ -129,12 +129,20 @@ export function useDriveBreak(): DriveBreak | null {
     return useAppState(selectors.selectDriveBreak)
 }
 
-/** The minutes saved before this drive in its trip. During a break, pass `nextDriveId`. */
+/** The drives saved before this one in its trip, oldest first. During a break, pass `nextDriveId`. */
+export function useEarlierTripDrives(driveId: string): readonly Drive[] {
+    return useAppState(
+        useShallow((state) =>
+            selectors.selectEarlierTripDrives(state, driveId),
+        ),
+    )
+}
+
+/** The minutes of `useEarlierTripDrives`. */
 export function useEarlierTripMinutes(driveId: string): number {
-    return useAppState((state) =>
-        selectors
-            .selectEarlierTripDrives(state, driveId)
-            .reduce((sum, drive) => sum + drive.minutes, 0),
+    return useEarlierTripDrives(driveId).reduce(
+        (sum, drive) => sum + drive.minutes,
+        0,
     )
 }
 
