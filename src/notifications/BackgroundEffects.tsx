@@ -1,11 +1,17 @@
+import { useNotificationTaps } from './useNotificationTaps'
+import { useQuickAction } from './useQuickAction'
 import { useRootBackgroundColor } from './useRootBackgroundColor'
 import { useTimerAlerts } from './useTimerAlerts'
 import { useWeeklyReminder } from './useWeeklyReminder'
 
-/** Keeps what the system shows for the app in step with the store. Mount it once storage has loaded. */
+/**
+ * Connects the store to what the system shows for the app: notifications and the launcher's quick
+ * action. Mount it once storage has loaded. It renders only the quick action's supervisor dialog.
+ */
 export function BackgroundEffects() {
     useWeeklyReminder()
     useTimerAlerts()
+    useNotificationTaps()
     useRootBackgroundColor()
-    return null
+    return useQuickAction()
 }

@@ -1,0 +1,5 @@
+import { LicensesScreen } from '../screens/Licenses/LicensesScreen'
+
+export default function LicensesRoute() {
+    return <LicensesScreen />
+}

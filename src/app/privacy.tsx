@@ -1,0 +1,5 @@
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen'
+
+export default function PrivacyRoute() {
+    return <PrivacyScreen />
+}
