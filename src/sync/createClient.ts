@@ -27,6 +27,7 @@ export function createClient(dependencies: ClientDependencies) {
     store.appState.subscribe((state, previous) => {
         if (state.session?.copyId === previous.session?.copyId) return
         store.connection.setState({
+            isOffline: false,
             lastSyncedAtMs: null,
             creationErrorCode: null,
         })

@@ -89,6 +89,9 @@ async function correctClockSkew(
     )
     const record = withTimestamp(entry.record, timestamp)
     queueRecord(store, item.kind, record)
+    // After a kill, the old timestamp would be corrected again, over any edit made since.
+    await store.flushWrites()
+    if (!findSentEntry(store, session, { ...item, record })) return 'settled'
     return pushRecord(context, session, { ...item, record }, false)
 }
 
