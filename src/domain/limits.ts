@@ -26,7 +26,7 @@ export function findTeenLimitError(teens: readonly Teen[]): string | null {
 
 /** Why no drive can be added to the whole family's `drives`, or null when there is room. */
 export function findDriveLimitError(drives: readonly Drive[]): string | null {
-    return drives.filter((drive) => !drive.deleted).length >= MAX_DRIVE_COUNT
-        ? 'A family can log up to 5,000 drives. Delete one to add another.'
+    return drives.length >= MAX_DRIVE_COUNT
+        ? 'A family can log up to 5,000 drives, deleted ones included.'
         : null
 }

@@ -1,5 +1,11 @@
 import { getTimes } from 'suncalc'
-import { addDays, MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from './localDate'
+import {
+    addDays,
+    countDaysBetween,
+    MS_PER_DAY,
+    MS_PER_HOUR,
+    MS_PER_MINUTE,
+} from './localDate'
 import type { Position } from './position'
 import { toInstant, toLocalDate } from './zonedTime'
 
@@ -19,6 +25,9 @@ export interface NightDefinition {
 
 // Over 12 hours, so that consecutive days of midnight sun overlap and leave no gap.
 const POLAR_HALF_DAY_MS = 13 * MS_PER_HOUR
+
+// How far daylight can reach past mean solar midnight: that extra hour and the equation of time.
+const DAYLIGHT_OVERRUN_MS = 80 * MS_PER_MINUTE
 
 function roundToMinute(epochMs: number): number {
     return Math.round(epochMs / MS_PER_MINUTE) * MS_PER_MINUTE
@@ -45,32 +54,48 @@ function getSolarDaylight(
     }
 }
 
-/** Daylight intervals in order, from the day before `range` to the day after it. */
-function listDaylight(
-    range: Interval,
-    { position, timeZone }: NightDefinition,
-): Interval[] {
-    const dayCount = Math.ceil((range.endMs - range.startMs) / MS_PER_DAY) + 3
-    const dayOffsets = Array.from({ length: dayCount }, (_, index) => index - 1)
-    if (position === null) {
-        const startDate = toLocalDate(range.startMs, timeZone)
-        return dayOffsets.map((dayOffset) => {
-            const date = addDays(startDate, dayOffset)
+/** 06:00 to 18:00 on each local date that `range` touches. */
+function listFixedDaylight(range: Interval, timeZone: string): Interval[] {
+    const firstDate = toLocalDate(range.startMs, timeZone)
+    const lastDate = toLocalDate(range.endMs, timeZone)
+    return Array.from(
+        { length: countDaysBetween(firstDate, lastDate) + 1 },
+        (_, index) => {
+            const date = addDays(firstDate, index)
             return {
                 startMs: toInstant({ date, time: '06:00' }, timeZone).getTime(),
                 endMs: toInstant({ date, time: '18:00' }, timeZone).getTime(),
             }
-        })
-    }
-    // Asking at mean solar noon keeps suncalc from skipping or repeating a day.
-    const longitudeMs = (position.lon / 360) * MS_PER_DAY
-    const solarDay = Math.floor((range.startMs + longitudeMs) / MS_PER_DAY)
-    const meanNoonMs = (solarDay + 0.5) * MS_PER_DAY - longitudeMs
-    return dayOffsets.flatMap(
-        (dayOffset) =>
-            getSolarDaylight(meanNoonMs + dayOffset * MS_PER_DAY, position) ??
-            [],
+        },
     )
+}
+
+/** Daylight of each solar day that `range` touches. */
+function listSolarDaylight(range: Interval, position: Position): Interval[] {
+    const longitudeMs = (position.lon / 360) * MS_PER_DAY
+    const firstDay = Math.floor((range.startMs + longitudeMs) / MS_PER_DAY)
+    const lastDay = Math.floor((range.endMs + longitudeMs) / MS_PER_DAY)
+    return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => {
+        // Asking at mean solar noon keeps suncalc from skipping or repeating a day.
+        const meanNoonMs = (firstDay + index + 0.5) * MS_PER_DAY - longitudeMs
+        return getSolarDaylight(meanNoonMs, position)
+    }).filter((daylight) => daylight !== null)
+}
+
+/** The daylight intervals that can reach `range` once `offsetMs` is applied, in order. */
+function listDaylight(
+    range: Interval,
+    { position, timeZone }: NightDefinition,
+    offsetMs: number,
+): Interval[] {
+    const marginMs = DAYLIGHT_OVERRUN_MS + Math.abs(offsetMs)
+    const searchRange = {
+        startMs: range.startMs - marginMs,
+        endMs: range.endMs + marginMs,
+    }
+    return position === null
+        ? listFixedDaylight(searchRange, timeZone)
+        : listSolarDaylight(searchRange, position)
 }
 
 /** The parts of `range` that are night, in order. Sun times are rounded to the minute. */
@@ -81,7 +106,7 @@ export function findNightIntervals(
     const offsetMs = (definition.offsetMinutes ?? 0) * MS_PER_MINUTE
     const nights: Interval[] = []
     let nightStartMs = range.startMs
-    for (const daylight of listDaylight(range, definition)) {
+    for (const daylight of listDaylight(range, definition, offsetMs)) {
         const dayStartMs = daylight.startMs - offsetMs
         const dayEndMs = daylight.endMs + offsetMs
         if (dayEndMs <= dayStartMs) continue

@@ -21,7 +21,7 @@ describe('STATE_RULES', () => {
         ).toEqual([])
     })
 
-    it('names only time zones that exist', () => {
+    it('names only existing time zones west of Greenwich', () => {
         const timeZones = STATE_RULES.flatMap((rule) => [
             rule.timeZone,
             ...rule.otherTimeZones,
@@ -29,7 +29,7 @@ describe('STATE_RULES', () => {
 
         expect(
             timeZones.filter(
-                (timeZone) => !(getOffsetMs(Date.UTC(2027, 0), timeZone) < 0),
+                (timeZone) => getOffsetMs(Date.UTC(2027, 0), timeZone) >= 0,
             ),
         ).toEqual([])
     })

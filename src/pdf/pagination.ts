@@ -1,4 +1,4 @@
-// WebKit, which prints on iOS, neither repeats <thead> nor keeps rows whole across pages.
+// WebKit, which prints on iOS, does not reliably repeat <thead> or keep rows whole across pages.
 // So pages are filled here from estimated heights, and each page gets a table of its own.
 
 /** The opening of a table, repeated on every page that its rows reach. */
