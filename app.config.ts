@@ -111,12 +111,12 @@ const config: ExpoConfig = {
         ],
         ...sentryPlugins,
         [
-            './plugins/withAccentColor.ts',
+            './src/plugins/withAccentColor.ts',
             { light: light.primary, dark: dark.primary },
         ],
-        './plugins/withBackupRules.ts',
-        './plugins/withLaunchQuickAction.ts',
-        './plugins/withStorageLimit.ts',
+        './src/plugins/withBackupRules.ts',
+        './src/plugins/withLaunchQuickAction.ts',
+        './src/plugins/withStorageLimit.ts',
     ],
 }
 

@@ -8,7 +8,10 @@ const DEVELOPMENT_FILE = /^\/?(dev|test|e2e|bench|server)\/|\.test\.tsx?$/
 const licensedPackages = new Set(licenses.packages.map(({ name }) => name))
 
 function getPackageName(sourcePath: string): string | undefined {
-    return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(sourcePath)?.[1]
+    const matches = [
+        ...sourcePath.matchAll(/node_modules\/((?:@[^/]+\/)?[^/]+)/g),
+    ]
+    return matches.at(-1)?.[1]
 }
 
 function findProblems(sourcePaths: string[]): string[] {

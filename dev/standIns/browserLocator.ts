@@ -19,7 +19,6 @@ export function createBrowserLocator(
                     resolve(null)
                     return
                 }
-                // eslint-disable-next-line sonarjs/no-intrusive-permissions -- Night minutes need the position.
                 navigator.geolocation.getCurrentPosition(
                     ({ coords }) => {
                         resolve({ lat: coords.latitude, lon: coords.longitude })

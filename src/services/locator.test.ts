@@ -25,7 +25,7 @@ beforeEach(() => {
     native.getForegroundPermissions.mockResolvedValue(
         createPermission('granted'),
     )
-    native.hasLocationServicesEnabled.mockResolvedValue(true)
+    native.hasLocationServicesEnabled.mockReturnValue(true)
     native.getPosition.mockResolvedValue({ coordinates, timestamp: Date.now() })
 })
 
@@ -81,7 +81,7 @@ it('does not ask again after a refusal', async () => {
 })
 
 it('returns null when location services are off', async () => {
-    native.hasLocationServicesEnabled.mockResolvedValue(false)
+    native.hasLocationServicesEnabled.mockReturnValue(false)
 
     expect(await locator.requestPosition()).toBeNull()
 })

@@ -26,7 +26,7 @@ export const locator: Locator = {
 
     requestPosition: async () => {
         if (!(await ensurePermission())) return null
-        if (!(await Location.hasLocationServicesEnabled())) return null
+        if (!Location.hasLocationServicesEnabled()) return null
         const position = await Location.getPosition({
             profile: LocationProfile.LOW_POWER,
             timeout: TIMEOUT_SECONDS,

@@ -19,6 +19,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
         '@react-native-async-storage/async-storage/jest/async-storage-mock',
     ),
 )
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('@sentry/react-native', () => ({}))
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.fill(10) }))
 jest.mock('expo-haptics', () => ({

@@ -2,6 +2,7 @@ import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { formatTimestamp } from '../../domain/formatDate'
 import { useNow } from '../../hooks/useNow'
+import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
 import {
     useIsOffline,
     useLastSyncedAtMs,
@@ -13,7 +14,7 @@ export function LastSyncedRow() {
     const isOffline = useIsOffline()
     const unsentCount = useUnsentRecords().length
     const now = useNow()
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions()
+    const timeZone = usePhoneTimeZone()
 
     const parts = [
         lastSyncedAtMs === null

@@ -1,10 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import {
-    fireEvent,
-    render,
-    screen,
-    userEvent,
-} from '@testing-library/react-native'
+import { act, render, screen, userEvent } from '@testing-library/react-native'
 
 import { createFakeServices } from '../../../test/fakes/fakeServices'
 import { ServicesProvider } from '../../context/ServicesProvider'
@@ -61,12 +56,8 @@ describe('IosDateTimePicker', () => {
         async (mode, value, picked, expected) => {
             await render(createPicker(IosDateTimePicker, mode, value))
 
-            await fireEvent(
-                screen.getByTestId('native-picker'),
-                'valueChange',
-                {},
-                new Date(picked),
-            )
+            const { onValueChange } = screen.getByTestId('native-picker').props
+            await act(async () => onValueChange({}, new Date(picked)))
             await userEvent.press(screen.getByRole('button', { name: 'OK' }))
 
             expect(handlers.onConfirm.mock.calls).toEqual([[expected]])
