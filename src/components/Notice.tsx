@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from 'react-native-paper'
 
@@ -15,6 +16,8 @@ interface NoticeProps {
     description?: string
     tone?: Tone
     actions?: { label: string; onPress: () => void }[]
+    /** The items that the notice is about, such as a RowGroup. */
+    children?: ReactNode
 }
 
 /** A tinted card for something that needs attention. An error is read to screen readers. */
@@ -24,6 +27,7 @@ export function Notice({
     description,
     tone = 'default',
     actions = [],
+    children,
 }: NoticeProps) {
     const { container, onContainer } = useToneColors(tone)
     useAnnouncement(tone === 'error' ? title : null)
@@ -33,7 +37,7 @@ export function Notice({
             <View
                 style={[
                     styles.row,
-                    actions.length > 0 && styles.rowAboveActions,
+                    actions.length > 0 && !children && styles.rowAboveActions,
                 ]}
             >
                 <Icon source={icon} size={22} color={onContainer} />
@@ -51,6 +55,7 @@ export function Notice({
                     ) : null}
                 </View>
             </View>
+            {children ? <View style={styles.items}>{children}</View> : null}
             {actions.length > 0 && (
                 <View style={styles.actions}>
                     {actions.map(({ label, onPress }) => (
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
     },
     rowAboveActions: { paddingBottom: 0 },
     text: { flex: 1, gap: 2 },
+    items: { paddingHorizontal: 4, paddingBottom: 4 },
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',
