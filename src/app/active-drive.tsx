@@ -1,0 +1,5 @@
+import { ActiveDriveScreen } from '../screens/ActiveDrive/ActiveDriveScreen'
+
+export default function ActiveDriveRoute() {
+    return <ActiveDriveScreen />
+}

@@ -1,0 +1,5 @@
+import { DriveFormScreen } from '../screens/DriveForm/DriveFormScreen'
+
+export default function DriveRoute() {
+    return <DriveFormScreen />
+}

@@ -1,0 +1,106 @@
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
+
+import { useServices } from '../../context/ServicesProvider'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import { useActions } from '../../context/StoreProvider'
+import { getElapsedMinutes, isLongDrive } from '../../domain/drive'
+import type { Drive } from '../../domain/records'
+import { useGoBack } from '../../hooks/useGoBack'
+import { useOpenDrive } from '../../hooks/useOpenDrive'
+import type { Trip } from '../../hooks/useTrips'
+import type { RunningDriveChanges } from '../../store/actions/timerActions'
+import { useEarlierTripDrives } from '../../store/hooks'
+
+export type TripDialog = 'too_short' | 'discard'
+
+/** What Active drive's buttons do. `onClosing` is called just before the screen closes. */
+export function useTripControls(trip: Trip, onClosing: (trip: Trip) => void) {
+    const actions = useActions()
+    const router = useRouter()
+    const goBack = useGoBack()
+    const openDrive = useOpenDrive()
+    const showSnackbar = useSnackbar()
+    const { haptics } = useServices()
+    const earlierDrives = useEarlierTripDrives(trip.driveId)
+    const [openDialog, setOpenDialog] = useState<TripDialog | null>(null)
+
+    const getReviewRoute = (driveId: string) => {
+        const earlierMinutes = earlierDrives
+            .filter(({ id }) => id !== driveId)
+            .reduce((sum, { minutes }) => sum + minutes, 0)
+        return {
+            pathname: '/drive',
+            params: { driveId, isReview: 'true', earlierMinutes },
+        } as const
+    }
+
+    const replaceWithReview = (driveId: string) => {
+        haptics.playImpact()
+        onClosing(trip)
+        router.replace(getReviewRoute(driveId))
+    }
+
+    const closeScreen = (message: string) => {
+        setOpenDialog(null)
+        onClosing(trip)
+        showSnackbar(message)
+        goBack()
+    }
+
+    const endRunningDrive = () => {
+        const result = actions.endDrive(trip.driveId)
+        if (!result.isOk) {
+            if (result.code === 'too_short') setOpenDialog('too_short')
+            else openDrive(trip.driveId)
+            return
+        }
+        if (result.driveId !== trip.driveId)
+            showSnackbar('The last part was under a minute, so it isn’t logged')
+        replaceWithReview(result.driveId)
+    }
+
+    const finishBreak = () => {
+        const { driveId } = actions.finishBreak()
+        if (driveId === null)
+            closeScreen('Under a minute, so nothing was logged')
+        else replaceWithReview(driveId)
+    }
+
+    return {
+        openDialog,
+        setOpenDialog,
+        endTrip: trip.runningDrive ? endRunningDrive : finishBreak,
+
+        pauseDrive: (drive: Drive) => {
+            if (!actions.pauseDrive(drive.id).isOk) {
+                openDrive(drive.id)
+                return
+            }
+            haptics.playImpact()
+            // Pause saves the drive too, so a forgotten timer gets the same check as on End.
+            if (isLongDrive({ minutes: getElapsedMinutes(drive, new Date()) }))
+                router.navigate(getReviewRoute(drive.id))
+        },
+
+        resumeDrive: () => {
+            const result = actions.resumeDrive()
+            if (result.isOk) haptics.playImpact()
+            else showSnackbar(result.message)
+        },
+
+        discardDrive: () => {
+            actions.discardDrive(trip.driveId)
+            closeScreen('Drive discarded')
+        },
+
+        updateTrip: (changes: RunningDriveChanges) => {
+            haptics.playSelection()
+            if (trip.runningDrive)
+                actions.updateRunningDrive(trip.driveId, changes)
+            else actions.updateBreak(changes)
+        },
+    }
+}
+
+export type TripControls = ReturnType<typeof useTripControls>

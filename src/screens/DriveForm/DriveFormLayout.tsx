@@ -1,0 +1,115 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { AppButton } from '../../components/AppButton'
+import { AppHeader } from '../../components/AppHeader'
+import { FieldError } from '../../components/FieldError'
+import { ScreenLayout } from '../../components/ScreenLayout'
+import type { DriveFormErrors } from '../../domain/driveForm'
+import { ConditionChips } from './ConditionChips'
+import { DriveSummary } from './DriveSummary'
+import { DriveTimeFields } from './DriveTimeFields'
+import { NoteField } from './NoteField'
+import { SupervisorChips } from './SupervisorChips'
+import { TeenChips } from './TeenChips'
+import type { DriveForm } from './useDriveForm'
+
+interface DriveFormLayoutProps {
+    title: string
+    form: DriveForm
+    /** True makes the screen ignore touches, such as the second of a double tap. */
+    isClosing: boolean
+    hasErrorsHidden?: boolean
+    earlierMinutes?: number
+    headerAction?: ReactNode
+    /** Shown above the summary. */
+    notice?: ReactNode
+    /** Shown under the fields. */
+    details: ReactNode
+    saveLabel?: string
+    onTeenChange: (teenId: string) => void
+    onSave: () => void
+    /** Dialogs. */
+    children: ReactNode
+}
+
+/** Names the field at fault beside Save, because that field may be scrolled out of view. */
+function describeBlockedSave(errors: DriveFormErrors): string | null {
+    if (errors.date) return 'To save, check the date'
+    if (errors.startTime ?? errors.endTime ?? errors.overlap)
+        return 'To save, check the times'
+    if (errors.supervisorId) return 'To save, choose a supervisor'
+    return errors.note ? 'To save, shorten the note' : null
+}
+
+export function DriveFormLayout({
+    title,
+    form,
+    isClosing,
+    hasErrorsHidden = false,
+    earlierMinutes = 0,
+    headerAction,
+    notice,
+    details,
+    saveLabel = 'Save',
+    onTeenChange,
+    onSave,
+    children,
+}: DriveFormLayoutProps) {
+    const { values, changeValues } = form
+    const errors = hasErrorsHidden ? {} : form.errors
+
+    const header = (
+        <AppHeader
+            title={title}
+            leadingAction={{ icon: 'close', label: 'Close' }}
+        >
+            {headerAction}
+        </AppHeader>
+    )
+    const footer = (
+        <>
+            <FieldError
+                message={form.hasTriedSave ? describeBlockedSave(errors) : null}
+            />
+            <AppButton size="large" label={saveLabel} onPress={onSave} />
+        </>
+    )
+
+    return (
+        <View style={[styles.screen, isClosing && styles.closing]}>
+            <ScreenLayout header={header} footer={footer}>
+                {notice}
+                <DriveSummary
+                    drive={form.result.preview}
+                    earlierMinutes={earlierMinutes}
+                />
+                <DriveTimeFields form={form} errors={errors} />
+                <TeenChips selectedId={values.teenId} onChange={onTeenChange} />
+                <SupervisorChips
+                    selectedId={values.supervisorId}
+                    storedId={form.input.drive.supervisorId}
+                    error={errors.supervisorId}
+                    onChange={(supervisorId) => {
+                        changeValues({ supervisorId })
+                    }}
+                />
+                <ConditionChips conditions={values} onChange={changeValues} />
+                <NoteField
+                    note={values.note}
+                    error={errors.note}
+                    onChange={(note) => {
+                        changeValues({ note })
+                    }}
+                />
+                {details}
+            </ScreenLayout>
+            {children}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    closing: { pointerEvents: 'none' },
+})

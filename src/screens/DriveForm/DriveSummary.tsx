@@ -1,0 +1,157 @@
+import { StyleSheet, View } from 'react-native'
+import { Icon } from 'react-native-paper'
+
+import { AppText } from '../../components/AppText'
+import { Card } from '../../components/Card'
+import { DayNightBar } from '../../components/DayNightBar'
+import { InfoNote } from '../../components/InfoNote'
+import { formatSunEvent, splitDayAndNight } from '../../domain/dayNightSplit'
+import { countDraftDrive } from '../../domain/draftDrive'
+import { getDriveTimes } from '../../domain/driveTimes'
+import { formatTime } from '../../domain/formatDate'
+import { formatCount, formatDuration } from '../../domain/formatDuration'
+import { describePositionSource } from '../../domain/position'
+import type { Drive } from '../../domain/records'
+import { useDrives, useTeen } from '../../store/hooks'
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
+import { useToneColors } from '../../theme/theme'
+
+interface DriveSummaryProps {
+    /** Null while the times are unusable. */
+    drive: Drive | null
+    earlierMinutes: number
+}
+
+/** The minutes and night minutes that Save will store, and how they came about. */
+export function DriveSummary({ drive, earlierMinutes }: DriveSummaryProps) {
+    if (!drive) {
+        return (
+            <Card style={styles.card}>
+                <AppText
+                    aria-hidden
+                    variant="displaySmall"
+                    tone="muted"
+                    maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+                >
+                    – min
+                </AppText>
+                <DayNightBar segments={[]}>
+                    <Caption text="Set the start and end to see the minutes." />
+                </DayNightBar>
+            </Card>
+        )
+    }
+
+    const { startMs, endMs } = getDriveTimes(drive)
+    const { segments, sunEvent } = splitDayAndNight(drive, new Date(endMs))
+    return (
+        <Card style={styles.card}>
+            <DriveMinutes drive={drive} />
+            <DayNightBar segments={segments}>
+                <Caption text={formatTime(startMs, drive.timeZone)} />
+                {sunEvent && (
+                    <Caption text={formatSunEvent(sunEvent, drive.timeZone)} />
+                )}
+                <Caption text={formatTime(endMs, drive.timeZone)} />
+            </DayNightBar>
+            <DriveNotes drive={drive} earlierMinutes={earlierMinutes} />
+        </Card>
+    )
+}
+
+interface CaptionProps {
+    text: string
+}
+
+function Caption({ text }: CaptionProps) {
+    return (
+        <AppText variant="bodySmall" tone="muted">
+            {text}
+        </AppText>
+    )
+}
+
+interface DriveMinutesProps {
+    drive: Drive
+}
+
+function DriveMinutes({ drive: { minutes, nightMinutes } }: DriveMinutesProps) {
+    const nightTone = nightMinutes > 0 ? 'night' : 'muted'
+    const nightColors = useToneColors(nightTone)
+    return (
+        <View
+            accessible
+            role="summary"
+            aria-label={`${formatCount(minutes, 'minute')}, ${nightMinutes} at night`}
+            style={styles.minutes}
+        >
+            <AppText
+                variant="displaySmall"
+                maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+            >
+                {minutes} min
+            </AppText>
+            <View style={styles.night}>
+                <Icon
+                    source="weather-night"
+                    size={18}
+                    color={nightColors.text}
+                />
+                <AppText variant="titleMedium" tone={nightTone}>
+                    {nightMinutes} min night
+                </AppText>
+            </View>
+        </View>
+    )
+}
+
+interface DriveNotesProps {
+    drive: Drive
+    earlierMinutes: number
+}
+
+function DriveNotes({ drive, earlierMinutes }: DriveNotesProps) {
+    const teen = useTeen(drive.teenId)
+    const drives = useDrives(drive.teenId)
+    const countedNote = teen && countDraftDrive(teen, drives, drive).note
+
+    return (
+        <>
+            {earlierMinutes > 0 && (
+                <InfoNote
+                    icon="coffee-outline"
+                    tone="default"
+                    text={`${formatDuration(earlierMinutes)} before the break is logged separately, for ${formatDuration(earlierMinutes + drive.minutes)} in all.`}
+                />
+            )}
+            {countedNote ? (
+                <InfoNote tone="default" text={countedNote} />
+            ) : null}
+            <InfoNote
+                icon={
+                    drive.positionSource === 'none'
+                        ? 'map-marker-off-outline'
+                        : 'map-marker-outline'
+                }
+                text={describePositionSource(drive.positionSource)}
+            />
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 10 },
+    minutes: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'flex-end',
+        justifyContent: 'space-between',
+        columnGap: 12,
+    },
+    night: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 4,
+        paddingBottom: 4,
+    },
+})

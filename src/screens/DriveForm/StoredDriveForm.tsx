@@ -1,0 +1,97 @@
+import { useRouter } from 'expo-router'
+import { useState } from 'react'
+
+import { HeaderAction } from '../../components/HeaderAction'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import type { Drive } from '../../domain/records'
+import { useDeleteDrive } from '../../hooks/useDeleteDrive'
+import { useDiscardGuard } from '../../hooks/useDiscardGuard'
+import { useGoBack } from '../../hooks/useGoBack'
+import { useTeens } from '../../store/hooks'
+import { DriveFormLayout } from './DriveFormLayout'
+import { DriveHistory } from './DriveHistory'
+import { DriveNotice } from './DriveNotice'
+import { useDriveForm } from './useDriveForm'
+import { useDriveSaving } from './useDriveSaving'
+
+interface StoredDriveFormProps {
+    drive: Drive
+    /** True right after End. */
+    isReview: boolean
+    /** The minutes of the same trip that were saved before a break. */
+    earlierMinutes: number
+}
+
+export function StoredDriveForm({
+    drive,
+    isReview,
+    earlierMinutes,
+}: StoredDriveFormProps) {
+    const router = useRouter()
+    const goBack = useGoBack()
+    const showSnackbar = useSnackbar()
+    const teens = useTeens()
+    const [wasRunning] = useState(drive.status === 'running')
+    const [isClosing, setIsClosing] = useState(false)
+    // A suggested end for a forgotten timer could be saved unread, so the field starts empty.
+    const form = useDriveForm(
+        drive,
+        drive.status === 'running' ? { endTime: '' } : {},
+    )
+    const { saveDrive, longDriveDialog } = useDriveSaving(form, isReview)
+    const { discardDialog, allowLeaving } = useDiscardGuard(form.hasChanges)
+
+    const closeForm = () => {
+        setIsClosing(true)
+        allowLeaving()
+        if (isReview || wasRunning) router.dismissTo('/')
+        else goBack()
+    }
+    const { confirmDelete, deleteDialog } = useDeleteDrive(closeForm)
+
+    const finishSave = (savedDrive: Drive) => {
+        const teen = teens.find(({ id }) => id === savedDrive.teenId)
+        if (teen && teen.id !== drive.teenId)
+            showSnackbar(`Moved to ${teen.name}’s log`)
+        closeForm()
+    }
+
+    // This phone's own Delete also marks the drive, while the screen is closing.
+    const isDeleted = drive.deleted && !isClosing
+    const editTitle = isReview ? 'Drive review' : 'Edit drive'
+
+    return (
+        <DriveFormLayout
+            title={wasRunning ? 'Set end time' : editTitle}
+            form={form}
+            isClosing={isClosing}
+            earlierMinutes={earlierMinutes}
+            headerAction={
+                !isDeleted && (
+                    <HeaderAction
+                        icon="trash-can-outline"
+                        label="Delete drive"
+                        onPress={() => {
+                            confirmDelete(drive)
+                        }}
+                    />
+                )
+            }
+            notice={<DriveNotice driveId={drive.id} isDeleted={isDeleted} />}
+            details={
+                !isDeleted && <DriveHistory drive={drive} isReview={isReview} />
+            }
+            saveLabel={isDeleted ? 'Restore and save' : 'Save'}
+            onTeenChange={(teenId) => {
+                form.changeValues({ teenId })
+            }}
+            onSave={() => {
+                saveDrive(finishSave)
+            }}
+        >
+            {longDriveDialog}
+            {deleteDialog}
+            {discardDialog}
+        </DriveFormLayout>
+    )
+}
