@@ -1,0 +1,5 @@
+import { LogScreen } from '../../../screens/Log/LogScreen'
+
+export default function LogRoute() {
+    return <LogScreen />
+}

@@ -1,0 +1,5 @@
+import { SkillsScreen } from '../../../screens/Skills/SkillsScreen'
+
+export default function SkillsRoute() {
+    return <SkillsScreen />
+}

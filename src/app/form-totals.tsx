@@ -1,0 +1,5 @@
+import { FormTotalsScreen } from '../screens/FormTotals/FormTotalsScreen'
+
+export default function FormTotalsRoute() {
+    return <FormTotalsScreen />
+}

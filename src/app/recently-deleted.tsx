@@ -1,0 +1,5 @@
+import { RecentlyDeletedScreen } from '../screens/RecentlyDeleted/RecentlyDeletedScreen'
+
+export default function RecentlyDeletedRoute() {
+    return <RecentlyDeletedScreen />
+}

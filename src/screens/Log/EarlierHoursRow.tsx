@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router'
+
+import { Card } from '../../components/Card'
+import { IconAvatar } from '../../components/IconAvatar'
+import { ListRow } from '../../components/ListRow'
+import { formatDuration } from '../../domain/formatDuration'
+import type { Teen } from '../../domain/records'
+
+interface EarlierHoursRowProps {
+    teen: Teen
+}
+
+/** Accounts for the part of the summary that no drive explains. */
+export function EarlierHoursRow({ teen }: EarlierHoursRowProps) {
+    const router = useRouter()
+    const { priorMinutes, priorNightMinutes, priorWeatherMinutes } = teen
+    const parts = [
+        formatDuration(priorMinutes),
+        priorNightMinutes > 0 && `${formatDuration(priorNightMinutes)} night`,
+        priorWeatherMinutes > 0 &&
+            `${formatDuration(priorWeatherMinutes)} bad weather`,
+    ]
+
+    return (
+        <Card isPadded={false}>
+            <ListRow
+                title="Earlier hours"
+                description={parts.filter(Boolean).join(' · ')}
+                leading={<IconAvatar icon="history" />}
+                hasChevron
+                onPress={() => {
+                    router.navigate({
+                        pathname: '/earlier-hours',
+                        params: { teenId: teen.id },
+                    })
+                }}
+            />
+        </Card>
+    )
+}
