@@ -1,0 +1,5 @@
+import { ProgressScreen } from '../screens/Progress/ProgressScreen'
+
+export default function ProgressRoute() {
+    return <ProgressScreen />
+}

@@ -1,0 +1,76 @@
+import { useRouter, type Href } from 'expo-router'
+
+import { ListRow } from '../../components/ListRow'
+import { Notice } from '../../components/Notice'
+import { RowGroup } from '../../components/RowGroup'
+import { useActions } from '../../context/StoreProvider'
+import { getDriveTimes } from '../../domain/driveTimes'
+import { formatMonthDay, formatTime } from '../../domain/formatDate'
+import { formatCount } from '../../domain/formatDuration'
+import type { Drive } from '../../domain/records'
+import { useUnsentRecords } from '../../store/hooks'
+import type { UnsentRecord } from '../../store/unsentRecords'
+
+const MAX_ROW_COUNT = 3
+
+function getDriveHref({ id, status, deleted }: Drive): Href {
+    if (deleted) return '/recently-deleted'
+    const pathname = status === 'running' ? '/active-drive' : '/drive'
+    return { pathname, params: { driveId: id } }
+}
+
+/** The record's name, and the screen on which it can be corrected. */
+function describeRecord({ kind, record }: UnsentRecord): {
+    title: string
+    href: Href
+} {
+    switch (kind) {
+        case 'drives':
+            return {
+                title: `Drive on ${formatMonthDay(getDriveTimes(record).date)}, ${formatTime(record.start, record.timeZone)}`,
+                href: getDriveHref(record),
+            }
+        case 'skillTicks':
+            return { title: 'A skill', href: '/skills' }
+        default:
+            return { title: record.name, href: '/family' }
+    }
+}
+
+/** The changes that the server refused, each with its reason. */
+export function RefusedNotice() {
+    const router = useRouter()
+    const { retryRecord } = useActions()
+    const refusals = useUnsentRecords().filter(({ reason }) => reason !== null)
+    if (refusals.length === 0) return null
+
+    const retryAll = () => {
+        for (const { kind, record } of refusals) retryRecord(kind, record.id)
+    }
+    return (
+        <Notice
+            icon="cloud-alert-outline"
+            tone="error"
+            title={`${formatCount(refusals.length, 'change')} couldn’t sync`}
+            description="Saved on this phone, but not shared with the family yet."
+            actions={[{ label: 'Try again', onPress: retryAll }]}
+        >
+            <RowGroup>
+                {refusals.slice(0, MAX_ROW_COUNT).map((refusal) => {
+                    const { title, href } = describeRecord(refusal)
+                    return (
+                        <ListRow
+                            key={refusal.record.id}
+                            title={title}
+                            description={refusal.reason}
+                            hasChevron
+                            onPress={() => {
+                                router.navigate(href)
+                            }}
+                        />
+                    )
+                })}
+            </RowGroup>
+        </Notice>
+    )
+}

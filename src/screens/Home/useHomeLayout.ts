@@ -1,0 +1,25 @@
+import { useWindowDimensions } from 'react-native'
+
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
+
+/** The window height, at the default text size, that fits the tallest cards above the button. */
+const MIN_INLINE_BUTTON_HEIGHT = 740
+/** The window width, at the default text size, that fits a small ring beside its text. */
+const MIN_REGULAR_WIDTH = 372
+
+interface HomeLayout {
+    /** Whether Start drive stays at the bottom of the screen instead of following the cards. */
+    isButtonPinned: boolean
+    isNarrow: boolean
+    /** Whether text is too large for cards to sit side by side. */
+    hasLargeText: boolean
+}
+
+export function useHomeLayout(): HomeLayout {
+    const { width, height, fontScale } = useWindowDimensions()
+    return {
+        isButtonPinned: height / fontScale < MIN_INLINE_BUTTON_HEIGHT,
+        isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+        hasLargeText: fontScale >= FIXED_LAYOUT_MAX_FONT_SCALE,
+    }
+}
