@@ -37,6 +37,8 @@ export function AppDialog({
 }: AppDialogProps) {
     const theme = useAppTheme()
     const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
+    // Dismissing would not cancel the request, and would hide its result.
+    const isBusy = actions.some((action) => action.isLoading)
     // Fields paint `background` behind their floating labels.
     const contentTheme = {
         ...theme,
@@ -46,7 +48,13 @@ export function AppDialog({
     return (
         <Portal>
             <View style={[styles.viewport, { bottom: keyboardHeight }]}>
-                <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
+                <Dialog
+                    visible
+                    dismissable={!isBusy}
+                    dismissableBackButton={!isBusy}
+                    onDismiss={onDismiss}
+                    style={styles.dialog}
+                >
                     <Dialog.Title
                         maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
                     >
@@ -69,6 +77,7 @@ export function AppDialog({
                         <AppButton
                             mode="text"
                             label={dismissLabel}
+                            disabled={isBusy}
                             onPress={onDismiss}
                         />
                         {actions.map((action) => (

@@ -1,6 +1,5 @@
-import { useState } from 'react'
-
 import { parseName } from '../domain/textInput'
+import { useParsedField } from '../hooks/useParsedField'
 import type { ActionResult } from '../store/actionResult'
 import { AppDialog } from './AppDialog'
 import { NameField } from './NameField'
@@ -25,18 +24,14 @@ export function NameDialog({
     onSubmit,
     onDismiss,
 }: NameDialogProps) {
-    const [text, setText] = useState(initialName)
-    const [error, setError] = useState<string | null>(null)
+    const nameField = useParsedField(parseName, initialName)
 
     const submitName = () => {
-        const name = parseName(text)
-        if (!name.isValid) {
-            setError(name.error)
-            return
-        }
-        const result = onSubmit(name.value)
+        const name = nameField.validateText()
+        if (name === null) return
+        const result = onSubmit(name)
         if (result.isOk) onDismiss()
-        else setError(result.message)
+        else nameField.setError(result.message)
     }
 
     return (
@@ -51,11 +46,8 @@ export function NameDialog({
                 label={fieldLabel}
                 // A Portal renders one commit late, which moves the caret of a controlled input.
                 defaultValue={initialName}
-                error={error}
-                onChangeText={(newText) => {
-                    setText(newText)
-                    setError(null)
-                }}
+                error={nameField.inputProps.error}
+                onChangeText={nameField.inputProps.onChangeText}
                 onSubmitEditing={submitName}
             />
         </AppDialog>

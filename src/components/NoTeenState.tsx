@@ -1,24 +1,12 @@
 import { useState } from 'react'
 
-import { useIsFirstSyncPending } from '../store/hooks'
 import { AddTeenDialog } from './AddTeenDialog'
 import { AppButton } from './AppButton'
 import { EmptyState } from './EmptyState'
 
-/** What a tab shows while the family has no teen, or the teens have not arrived yet. */
+/** What a tab shows while the family has no teen. */
 export function NoTeenState() {
-    const isFirstSyncPending = useIsFirstSyncPending()
     const [isDialogOpen, setIsDialogOpen] = useState(false)
-
-    if (isFirstSyncPending) {
-        return (
-            <EmptyState
-                icon="cloud-download-outline"
-                title="Getting your family’s log"
-                description="This takes a moment and needs a connection."
-            />
-        )
-    }
 
     return (
         <EmptyState

@@ -20,6 +20,8 @@ interface ScreenLayoutProps {
     isTab?: boolean
     /** False when `children` is a list that scrolls itself and applies `contentStyles.column`. */
     isScrollable?: boolean
+    /** Another value scrolls back to the top, for content that is replaced. */
+    scrollKey?: string
     children: ReactNode
 }
 
@@ -28,6 +30,7 @@ export function ScreenLayout({
     footer,
     isTab = false,
     isScrollable = true,
+    scrollKey,
     children,
 }: ScreenLayoutProps) {
     const { colors } = useAppTheme()
@@ -42,6 +45,7 @@ export function ScreenLayout({
             {header}
             {isScrollable ? (
                 <KeyboardAwareScrollView
+                    key={scrollKey}
                     bottomOffset={visibleFooterHeight + FOCUSED_FIELD_MARGIN}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[

@@ -1,20 +1,35 @@
 import { Stack } from 'expo-router'
 
-import { useHasAccessEnded, useHasFamily } from '../store/hooks'
+import {
+    useHasAccessEnded,
+    useHasFamily,
+    useIsFirstSyncPending,
+} from '../store/hooks'
 
 // Not a native modal: iOS would draw it above Paper's dialogs and snackbars.
 const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom' } as const
 
-/** Opens the first screen that the phone's membership allows. */
-export function RootStack() {
+/** The first screen that the phone's membership allows. */
+function useEntryRoute() {
     const hasFamily = useHasFamily()
     const hasAccessEnded = useHasAccessEnded()
-    const isActiveMember = hasFamily && !hasAccessEnded
-    const fallbackRoute = hasFamily ? 'access-ended' : 'welcome'
+    const isFirstSyncPending = useIsFirstSyncPending()
+    if (!hasFamily) return 'welcome'
+    if (hasAccessEnded) return 'access-ended'
+    return isFirstSyncPending ? 'first-sync' : '(drawer)'
+}
+
+/** Closes the screens that the phone's membership does not allow, whenever it changes. */
+export function RootStack() {
+    const entryRoute = useEntryRoute()
+    const allowFor = (...entryRoutes: (typeof entryRoute)[]) => ({
+        guard: entryRoutes.includes(entryRoute),
+        redirectTo: entryRoute,
+    })
 
     return (
         <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Protected guard={isActiveMember} redirectTo={fallbackRoute}>
+            <Stack.Protected {...allowFor('(drawer)')}>
                 <Stack.Screen name="(drawer)" />
                 <Stack.Screen
                     name="active-drive"
@@ -29,18 +44,18 @@ export function RootStack() {
                 <Stack.Screen name="recently-deleted" />
                 <Stack.Screen name="settings" />
             </Stack.Protected>
-            <Stack.Protected guard={!hasFamily} redirectTo="(drawer)">
+            <Stack.Protected {...allowFor('welcome')}>
                 <Stack.Screen name="welcome" />
                 <Stack.Screen name="create-family" />
             </Stack.Protected>
-            <Stack.Protected
-                guard={hasAccessEnded}
-                redirectTo={hasFamily ? '(drawer)' : 'welcome'}
-            >
+            <Stack.Protected {...allowFor('access-ended')}>
                 <Stack.Screen name="access-ended" />
             </Stack.Protected>
-            <Stack.Protected guard={!isActiveMember} redirectTo="(drawer)">
+            <Stack.Protected {...allowFor('welcome', 'access-ended')}>
                 <Stack.Screen name="join-family" />
+            </Stack.Protected>
+            <Stack.Protected {...allowFor('first-sync')}>
+                <Stack.Screen name="first-sync" />
             </Stack.Protected>
         </Stack>
     )

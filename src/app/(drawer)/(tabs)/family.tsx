@@ -1,0 +1,5 @@
+import { FamilyScreen } from '../../../screens/Family/FamilyScreen'
+
+export default function FamilyRoute() {
+    return <FamilyScreen />
+}

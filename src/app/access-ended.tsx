@@ -1,0 +1,5 @@
+import { AccessEndedScreen } from '../screens/AccessEnded/AccessEndedScreen'
+
+export default function AccessEndedRoute() {
+    return <AccessEndedScreen />
+}

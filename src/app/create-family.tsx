@@ -1,0 +1,5 @@
+import { CreateFamilyScreen } from '../screens/CreateFamily/CreateFamilyScreen'
+
+export default function CreateFamilyRoute() {
+    return <CreateFamilyScreen />
+}

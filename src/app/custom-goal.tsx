@@ -1,0 +1,5 @@
+import { CustomGoalScreen } from '../screens/CustomGoal/CustomGoalScreen'
+
+export default function CustomGoalRoute() {
+    return <CustomGoalScreen />
+}

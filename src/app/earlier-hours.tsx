@@ -1,0 +1,5 @@
+import { EarlierHoursScreen } from '../screens/EarlierHours/EarlierHoursScreen'
+
+export default function EarlierHoursRoute() {
+    return <EarlierHoursScreen />
+}

@@ -1,0 +1,5 @@
+import { FirstSyncScreen } from '../screens/FirstSync/FirstSyncScreen'
+
+export default function FirstSyncRoute() {
+    return <FirstSyncScreen />
+}

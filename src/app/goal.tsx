@@ -1,0 +1,5 @@
+import { GoalScreen } from '../screens/Goal/GoalScreen'
+
+export default function GoalRoute() {
+    return <GoalScreen />
+}

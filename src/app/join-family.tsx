@@ -1,0 +1,5 @@
+import { JoinFamilyScreen } from '../screens/JoinFamily/JoinFamilyScreen'
+
+export default function JoinFamilyRoute() {
+    return <JoinFamilyScreen />
+}

@@ -1,0 +1,5 @@
+import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen'
+
+export default function WelcomeRoute() {
+    return <WelcomeScreen />
+}
