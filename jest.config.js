@@ -1,6 +1,12 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list', '@sentry', 'suncalc']
+const ES_MODULE_PACKAGES = [
+    '@shopify/flash-list',
+    '@sentry',
+    'suncalc',
+    'fast-check',
+    'pure-rand',
+]
 
 function createProject(platform) {
     return {
