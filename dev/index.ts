@@ -1,5 +1,7 @@
 import '@expo/metro-runtime'
 
+import { Dimensions } from 'react-native'
+
 import { registerApp } from '../src/registerApp'
 import { buildDemoSeed } from './demoFamily'
 import { createDeviceServices, getDevServerUrl } from './deviceServices'
@@ -8,7 +10,9 @@ import type { MemoryServer } from './server/memoryServer'
 
 declare global {
     /** Set by Playwright before the page loads. */
-    var testSetup: { apiBaseUrl?: string; scenario?: Scenario } | undefined
+    var testSetup:
+        | { apiBaseUrl?: string; scenario?: Scenario; fontScale?: number }
+        | undefined
     /** For the JavaScript console: `memoryServer.setDelayMs(2000)`, `memoryServer.setIsFailing(true)`. */
     var memoryServer: MemoryServer | undefined
 }
@@ -21,6 +25,16 @@ const services = createDeviceServices(
     globalThis.testSetup?.apiBaseUrl ?? getDevServerUrl(),
     scenario,
 )
+
+if (globalThis.testSetup) {
+    // A browser always reports 1, and screenshots need the layouts for large text.
+    Dimensions.addEventListener(
+        'change',
+        ({ window }: { window: { fontScale: number } }) => {
+            window.fontScale = globalThis.testSetup?.fontScale ?? 1
+        },
+    )
+}
 
 if (scenario) {
     const backend = createScenarioBackend(scenario)

@@ -73,11 +73,17 @@ export function captureScenario(
         await page.mouse.move(0, 0)
 
         for (const variant of VARIANTS) {
+            const fontScale = 'fontScale' in variant ? variant.fontScale : 1
+            await page.evaluate((scale) => {
+                globalThis.testSetup = { fontScale: scale }
+            }, fontScale)
             await emulatePhone(variant.phone)
             await page.emulateMedia({ colorScheme: variant.colorScheme })
             await page.waitForTimeout(ANIMATION_DURATION_MS)
-            if ('fontScale' in variant)
-                await page.evaluate(enlargeText, variant.fontScale)
+            if (fontScale > 1) {
+                await page.evaluate(enlargeText, fontScale)
+                await page.waitForTimeout(ANIMATION_DURATION_MS)
+            }
             await page.screenshot({
                 path: `${OUTPUT_DIRECTORY}/${name}/${variant.name}.png`,
             })

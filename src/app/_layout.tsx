@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { SnackbarProvider } from '../context/SnackbarProvider'
 import { StoreProvider } from '../context/StoreProvider'
@@ -13,21 +14,23 @@ import { StorageGate } from '../screens/Launch/StorageGate'
 export default function RootLayout() {
     return (
         <GestureHandlerRootView style={styles.root}>
-            <KeyboardProvider>
-                {/* Above CrashBoundary, so that a crashed screen stops neither saving nor sync. */}
-                <StoreProvider>
-                    <ThemeProvider>
-                        <StorageGate>
-                            <CrashBoundary>
-                                <SnackbarProvider>
-                                    <RootStack />
-                                    <BackgroundEffects />
-                                </SnackbarProvider>
-                            </CrashBoundary>
-                        </StorageGate>
-                    </ThemeProvider>
-                </StoreProvider>
-            </KeyboardProvider>
+            <SafeAreaProvider>
+                <KeyboardProvider>
+                    {/* Above CrashBoundary, so that a crashed screen stops neither saving nor sync. */}
+                    <StoreProvider>
+                        <ThemeProvider>
+                            <StorageGate>
+                                <CrashBoundary>
+                                    <SnackbarProvider>
+                                        <RootStack />
+                                        <BackgroundEffects />
+                                    </SnackbarProvider>
+                                </CrashBoundary>
+                            </StorageGate>
+                        </ThemeProvider>
+                    </StoreProvider>
+                </KeyboardProvider>
+            </SafeAreaProvider>
         </GestureHandlerRootView>
     )
 }
