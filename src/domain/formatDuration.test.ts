@@ -49,4 +49,11 @@ describe('decimal hours', () => {
     it('shows one minute left as a tenth', () => {
         expect(formatHoursLeft(1)).toBe('0.1')
     })
+
+    it('rounds a tie so that hours and hours left add up to the goal', () => {
+        expect([formatHours(135, 300), formatHoursLeft(165)]).toEqual([
+            '2.3',
+            '2.7',
+        ])
+    })
 })

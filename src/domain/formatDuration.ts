@@ -51,9 +51,10 @@ export function formatHours(minutes: number, goalMinutes = 0): string {
 
 /** "3.5": hours to one decimal, and "0.0" only when `minutesLeft` is 0. */
 export function formatHoursLeft(minutesLeft: number): string {
-    return formatHours(
-        minutesLeft > 0 ? Math.max(minutesLeft, MINUTES_PER_TENTH) : 0,
-    )
+    if (minutesLeft <= 0) return formatTenths(0)
+    // A tie rounds down, because formatHours rounds it up and the two must add up to the goal.
+    const tenths = Math.ceil(minutesLeft / MINUTES_PER_TENTH - 0.5)
+    return formatTenths(Math.max(1, tenths))
 }
 
 /** "65" or "12.5": a goal's hours without trailing zeros. */
