@@ -16,11 +16,18 @@ export interface Scenario extends BrowserServicesOptions {
     serverSeed?: FamilySeed
     isOffline?: boolean
     serverDelayMs?: number
+    /** Answers every request with this API error, such as a rate limit. */
+    serverError?: { status: number; code: string }
     storageFault?: 'read' | 'write' | 'hang'
 }
 
+function createErrorFetch({ status, code }: { status: number; code: string }) {
+    return () =>
+        Promise.resolve(Response.json({ code, message: code }, { status }))
+}
+
 export function createScenarioBackend(scenario: Scenario) {
-    const { seed, serverSeed = seed } = scenario
+    const { seed, serverSeed = seed, serverError } = scenario
 
     const server = createMemoryServer()
     if (serverSeed) server.seedFamily(serverSeed)
@@ -35,7 +42,7 @@ export function createScenarioBackend(scenario: Scenario) {
 
     const services = {
         storage,
-        fetch: server.fetch,
+        fetch: serverError ? createErrorFetch(serverError) : server.fetch,
     } satisfies Partial<Services>
     return { server, storage, services }
 }
