@@ -34,6 +34,7 @@ const LEAF_PACKAGES = ['@expo/cli', '@expo/metro']
 const UNDECLARED_LICENSES: Record<string, string> = { suncalc: 'BSD-2-Clause' }
 
 const COPYRIGHT_LINE = /^[ \t]*Copyright (?:\(c\)|©|\d{4}).*$/gim
+const MIT_TITLE_LINE = /^\(?(?:The )?MIT License(?: \(MIT\))?\)?$/im
 
 function readManifest(directory: string): Manifest {
     return JSON.parse(
@@ -87,6 +88,7 @@ function readPackage(directory: string) {
                 .join('\n') ?? (authorName ? `Copyright ${authorName}` : ''),
         terms: fileText
             .replace(COPYRIGHT_LINE, '')
+            .replace(MIT_TITLE_LINE, '')
             .split(/\n\s*\n/)
             .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
             .filter(Boolean)
@@ -96,8 +98,11 @@ function readPackage(directory: string) {
 
 type PackageLicense = ReturnType<typeof readPackage>
 
-/** Copies of one license differ in layout only, so the most frequent copy stands for all. */
-function selectTerms(license: string, packages: PackageLicense[]): string {
+/** For a package without a license file: the most frequent text of its license. */
+function findStandardTerms(
+    license: string,
+    packages: PackageLicense[],
+): string {
     const copies = packages.filter(
         (entry) => entry.license === license && entry.terms,
     )
@@ -119,15 +124,18 @@ const packagesByName = new Map(
 const packages = [...packagesByName.values()].sort((a, b) =>
     a.name.localeCompare(b.name, 'en'),
 )
-const licenses = new Set(packages.map(({ license }) => license))
+const getTerms = ({ terms, license }: PackageLicense) =>
+    terms || findStandardTerms(license, packages)
+// Most packages share their terms word for word, so each text is stored once.
+const distinctTerms = [...new Set(packages.map(getTerms))]
 
 const output = {
-    packages: packages.map(({ terms, ...entry }) => entry),
-    termsByLicense: Object.fromEntries(
-        [...licenses].map((license) => [
-            license,
-            selectTerms(license, packages),
-        ]),
-    ),
+    packages: packages.map((entry) => ({
+        name: entry.name,
+        license: entry.license,
+        copyright: entry.copyright,
+        termsIndex: distinctTerms.indexOf(getTerms(entry)),
+    })),
+    terms: distinctTerms,
 }
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(output, null, 4)}\n`)

@@ -14,8 +14,7 @@ import { contentStyles, ScreenLayout } from '../../components/ScreenLayout'
 import { CARD_RADIUS, GUTTER, SECTION_GAP } from '../../theme/metrics'
 import licenses from './licenses.json'
 
-const { packages } = licenses
-const termsByLicense: Record<string, string> = licenses.termsByLicense
+const { packages, terms } = licenses
 
 type Package = (typeof packages)[number]
 
@@ -73,7 +72,7 @@ export function LicensesScreen() {
                         <AppText>{openPackage.copyright}</AppText>
                     ) : null}
                     <AppText variant="bodySmall" tone="muted">
-                        {termsByLicense[openPackage.license]}
+                        {terms[openPackage.termsIndex]}
                     </AppText>
                 </AppDialog>
             )}

@@ -30,7 +30,7 @@ export function LastSyncedRow() {
     return (
         <ListRow
             title="Last synced"
-            description={parts.filter(Boolean).join(' · ')}
+            description={parts.filter(Boolean).join('\n')}
             leading={
                 <IconAvatar
                     icon={isOffline ? 'cloud-off-outline' : onlineIcon}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 
 import { IconAvatar } from '../../components/IconAvatar'
+import { InfoNote } from '../../components/InfoNote'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { RowGroup } from '../../components/RowGroup'
@@ -36,9 +37,7 @@ export function ReminderSection() {
                     aria-label={TITLE}
                     aria-checked={isOn}
                     title={TITLE}
-                    description={
-                        isOn ? body : 'A nudge with the hours still to go'
-                    }
+                    description="The hours still to go"
                     leading={
                         <IconAvatar
                             icon={isOn ? 'bell-ring-outline' : 'bell-outline'}
@@ -65,10 +64,11 @@ export function ReminderSection() {
                     }}
                 />
             </RowGroup>
+            {isOn && <InfoNote icon="message-text-outline" text={body} />}
             {isRefused && (
                 <Notice
                     icon="bell-off-outline"
-                    tone="day"
+                    tone="error"
                     title="Notifications are off"
                     description="To get the reminder, allow notifications for Rightseat in your phone’s settings."
                     actions={[

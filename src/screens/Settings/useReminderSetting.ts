@@ -1,3 +1,5 @@
+import { useState } from 'react'
+
 import { useServices } from '../../context/ServicesProvider'
 import { useActions } from '../../context/StoreProvider'
 import { useDeviceTask } from '../../hooks/useDeviceTask'
@@ -19,6 +21,8 @@ export function useReminderSetting() {
     const body = useAppState(selectReminderBody)
     const [permissionStatus, setPermissionStatus] =
         usePermissionStatus('notifier')
+    // After a first refusal, Android's status reads as not yet asked.
+    const [wasRequestRefused, setWasRequestRefused] = useState(false)
     const isOn =
         reminder.enabled &&
         body !== null &&
@@ -28,6 +32,7 @@ export function useReminderSetting() {
         if (body === null) return
         const status = await notifier.requestPermission()
         setPermissionStatus(status)
+        setWasRequestRefused(status !== 'granted')
         if (status !== 'granted') return
         const notificationId = await notifier.schedule(weekday, time, body)
         updateReminder({ enabled: true, weekday, time, notificationId })
@@ -49,7 +54,9 @@ export function useReminderSetting() {
         time: reminder.time,
         body,
         isOn,
-        isRefused: permissionStatus === 'denied',
+        isRefused:
+            permissionStatus === 'denied' ||
+            (wasRequestRefused && permissionStatus !== 'granted'),
         toggleReminder: () => {
             runChange(isOn ? disableReminder : () => enableReminder(reminder))
         },
