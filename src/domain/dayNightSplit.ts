@@ -105,3 +105,22 @@ export function formatSunEvent(
 ): string {
     return `${type === 'sunset' ? 'Sunset' : 'Sunrise'} ${formatTime(epochMs, timeZone)}`
 }
+
+/** `splitDayAndNight` for a running drive together with the drives before its breaks. */
+export function splitTripDayAndNight(
+    earlierDrives: readonly Drive[],
+    runningDrive: Drive,
+    now: Date,
+): DayNightSplit {
+    return earlierDrives
+        .map((drive) => splitDayAndNight(drive, now))
+        .reduceRight(
+            (later, earlier) => ({
+                segments: [...earlier.segments, ...later.segments],
+                dayMinutes: earlier.dayMinutes + later.dayMinutes,
+                nightMinutes: earlier.nightMinutes + later.nightMinutes,
+                sunEvent: later.sunEvent,
+            }),
+            splitDayAndNight(runningDrive, now),
+        )
+}

@@ -9,14 +9,17 @@ import {
     describeCapStatus,
     describeCountedNightStart,
 } from '../../domain/activeDriveNotes'
-import { formatSunEvent, splitDayAndNight } from '../../domain/dayNightSplit'
+import {
+    formatSunEvent,
+    splitTripDayAndNight,
+} from '../../domain/dayNightSplit'
 import { isOverdue } from '../../domain/drive'
 import { formatDuration } from '../../domain/formatDuration'
 import { describePositionSource } from '../../domain/position'
 import type { Drive } from '../../domain/records'
 import { getCountedLog } from '../../domain/totals'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
-import { useDrives, useTeen } from '../../store/hooks'
+import { useDrives, useEarlierTripDrives, useTeen } from '../../store/hooks'
 import { useDriveMinuteClock } from './useDriveMinuteClock'
 
 interface RunningDriveCardProps {
@@ -29,6 +32,7 @@ export function RunningDriveCard({ drive }: RunningDriveCardProps) {
     const phoneTimeZone = usePhoneTimeZone()
     const teen = useTeen(drive.teenId)
     const drives = useDrives(drive.teenId)
+    const earlierDrives = useEarlierTripDrives(drive.id)
 
     if (isOverdue(drive, now)) {
         return (
@@ -41,10 +45,8 @@ export function RunningDriveCard({ drive }: RunningDriveCardProps) {
         )
     }
 
-    const { segments, dayMinutes, nightMinutes, sunEvent } = splitDayAndNight(
-        drive,
-        now,
-    )
+    const { segments, dayMinutes, nightMinutes, sunEvent } =
+        splitTripDayAndNight(earlierDrives, drive, now)
     const log = teen && getCountedLog(teen, drives)
     const nightNote =
         log && describeCountedNightStart(log, drive, now, phoneTimeZone)

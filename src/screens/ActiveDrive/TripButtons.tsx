@@ -43,7 +43,7 @@ export function TripButtons({ trip, controls }: TripButtonsProps) {
                     if (runningDrive) controls.pauseDrive(runningDrive)
                     else controls.resumeDrive()
                 }}
-                style={runningDrive ? styles.secondary : styles.primary}
+                style={styles.pause}
             />
             <AppButton
                 compact
@@ -52,7 +52,7 @@ export function TripButtons({ trip, controls }: TripButtonsProps) {
                 icon="stop"
                 label="End drive"
                 onPress={controls.endTrip}
-                style={runningDrive ? styles.primary : styles.secondary}
+                style={styles.end}
             />
         </View>
     )
@@ -60,6 +60,6 @@ export function TripButtons({ trip, controls }: TripButtonsProps) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
-    primary: { flexGrow: 2 },
-    secondary: { flexGrow: 1 },
+    pause: { flexGrow: 1 },
+    end: { flexGrow: 2 },
 })

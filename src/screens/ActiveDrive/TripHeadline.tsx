@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '../../components/AppText'
 import { SyncBadge } from '../../components/SyncBadge'
-import { formatTime } from '../../domain/formatDate'
-import { formatDuration } from '../../domain/formatDuration'
+import { formatRelativeDay, formatTime } from '../../domain/formatDate'
+import { toLocalDate } from '../../domain/zonedTime'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
+import { useToday } from '../../hooks/useToday'
 import type { Trip } from '../../hooks/useTrips'
 import { useEarlierTripMinutes, useIsOffline, useTeen } from '../../store/hooks'
 import { TripTimer } from './TripTimer'
@@ -21,11 +22,11 @@ export function TripHeadline({ trip }: TripHeadlineProps) {
     const isOffline = useIsOffline()
     const timeZone =
         trip.runningDrive?.timeZone ?? teen?.timeZone ?? phoneTimeZone
-    const time = formatTime(trip.since, timeZone, phoneTimeZone)
-    const runningCaption =
-        earlierMinutes > 0
-            ? `Resumed ${time} after ${formatDuration(earlierMinutes)} of driving`
-            : `Started ${time}`
+    const today = useToday(timeZone)
+    const date = toLocalDate(trip.since, timeZone)
+    const day = date === today ? '' : ` · ${formatRelativeDay(date, today)}`
+    const time = formatTime(trip.since, timeZone, phoneTimeZone) + day
+    const runningVerb = earlierMinutes > 0 ? 'Resumed' : 'Started'
 
     return (
         <View style={styles.headline}>
@@ -35,7 +36,7 @@ export function TripHeadline({ trip }: TripHeadlineProps) {
             </AppText>
             <TripTimer trip={trip} />
             <AppText tone="muted" style={styles.caption}>
-                {trip.runningDrive ? runningCaption : `Paused ${time}`}
+                {trip.runningDrive ? runningVerb : 'Paused'} {time}
             </AppText>
             {/* Online, the badge would flash and shift the controls at each tap. */}
             {isOffline && (
