@@ -56,15 +56,10 @@ export function listCountingReasons(
 
 /** `listCountingReasons` for a whole log, its earlier hours included. */
 export function listLogReasons(
-    { drives, goal, prior }: CountedLog,
+    log: CountedLog,
     adjustments?: readonly Adjustment[],
 ): string[] {
-    const hasPooledPriorHours =
-        prior.counted.nightMinutes !== prior.logged.nightMinutes
-    const priorPart = {
-        adjustments: hasPooledPriorHours ? (['weather_as_night'] as const) : [],
-    }
-    return listCountingReasons([...drives, priorPart], goal, adjustments)
+    return listCountingReasons([log], log.goal, adjustments)
 }
 
 /**

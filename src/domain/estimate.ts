@@ -5,7 +5,7 @@ import {
     type Category,
     type CategoryProgress,
 } from './progress'
-import { sumTotals, type CountedLog } from './totals'
+import { listDrivesSince, sumTotals, type CountedLog } from './totals'
 
 export interface Estimate {
     /**
@@ -48,9 +48,7 @@ export function estimateFinish(log: CountedLog, today: LocalDate): Estimate {
     if (!hasGoal) return NO_ESTIMATE
 
     const firstPaceDate = addDays(today, 1 - PACE_DAY_COUNT)
-    const recent = sumTotals(
-        log.drives.filter(({ date }) => date >= firstPaceDate),
-    ).counted
+    const recent = sumTotals(listDrivesSince(log, firstPaceDate)).counted
     const getRecentMinutes = ({ category }: CategoryProgress) =>
         recent[`${category}Minutes`]
     const unmet = [total, night, weather, day].filter(

@@ -53,8 +53,3 @@ export function listRecentDrives(
         .slice(Math.max(0, log.drives.length - driveCount))
         .reverse()
 }
-
-/** Every drive that is marked "Overlaps another drive", oldest first. */
-export function listOverlappingDrives(log: CountedLog): CountedDrive[] {
-    return log.drives.filter(({ isOverlapping }) => isOverlapping)
-}

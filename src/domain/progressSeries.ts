@@ -9,7 +9,7 @@ import {
     type LocalDate,
 } from './localDate'
 import { calculateProgress } from './progress'
-import { sumTotals, type CountedLog } from './totals'
+import { listDrivesSince, sumTotals, type CountedLog } from './totals'
 
 /** Counted minutes of one week, Monday to Sunday. */
 export interface WeekTotals extends Totals {
@@ -48,7 +48,7 @@ export function listRecentWeeks(
     weekCount = 8,
 ): WeekTotals[] {
     const firstWeekStart = addDays(getWeekStart(today), -7 * (weekCount - 1))
-    const recentDrives = log.drives.filter(({ date }) => date >= firstWeekStart)
+    const recentDrives = listDrivesSince(log, firstWeekStart)
     return Array.from({ length: weekCount }, (_, index) => {
         const weekStart = addDays(firstWeekStart, 7 * index)
         const drives = recentDrives.filter(

@@ -3,9 +3,11 @@ import { applyCap, findCap } from './cap'
 import {
     countSingleDrive,
     createTotals,
+    type Adjustment,
     type CountedDrive,
 } from './countedDrive'
 import { resolveGoal, type Goal, type Totals } from './goal'
+import { addDays, type LocalDate } from './localDate'
 import type { Drive, Teen } from './records'
 import { countSharedMinutesOnce } from './sharedMinutes'
 
@@ -26,6 +28,10 @@ export interface CountedLog extends LoggedAndCounted {
     drives: readonly CountedDrive[]
     /** Earlier hours, which `logged` and `counted` include. */
     prior: LoggedAndCounted
+    /** The rules that changed what any drive, or the earlier hours, count. */
+    adjustments: readonly Adjustment[]
+    /** The members of `drives` that share time with another. */
+    overlappingDrives: readonly CountedDrive[]
 }
 
 const logsByDrives = new WeakMap<readonly Drive[], WeakMap<Teen, CountedLog>>()
@@ -72,6 +78,19 @@ function countPriorMinutes(teen: Teen, { rule }: Goal): LoggedAndCounted {
     }
 }
 
+function listAdjustments(
+    drives: readonly CountedDrive[],
+    prior: LoggedAndCounted,
+): Adjustment[] {
+    const adjustments = new Set<Adjustment>()
+    for (const drive of drives) {
+        for (const adjustment of drive.adjustments) adjustments.add(adjustment)
+    }
+    if (prior.counted.nightMinutes !== prior.logged.nightMinutes)
+        adjustments.add('weather_as_night')
+    return [...adjustments]
+}
+
 // The ID breaks ties, so that every phone gives shared and capped minutes to the same drive.
 function compareByStart(a: CountedDrive, b: CountedDrive): number {
     return a.startMs - b.startMs || (a.drive.id < b.drive.id ? -1 : 1)
@@ -98,6 +117,10 @@ function countLog(teen: Teen, drives: readonly Drive[]): CountedLog {
         goal,
         drives: countedDrives,
         prior,
+        adjustments: listAdjustments(countedDrives, prior),
+        overlappingDrives: countedDrives.filter(
+            ({ isOverlapping }) => isOverlapping,
+        ),
         ...sumTotals([prior, sumTotals(countedDrives)]),
     }
 }
@@ -116,6 +139,17 @@ export function getCountedLog(
         () => new WeakMap<Teen, CountedLog>(),
     )
     return getOrCreate(logsByTeen, teen, () => countLog(teen, drives))
+}
+
+/** The drives dated `firstDate` or later, found without reading the older ones. */
+export function listDrivesSince(
+    { drives }: CountedLog,
+    firstDate: LocalDate,
+): CountedDrive[] {
+    // The order is by instant, so dates in different time zones can be out of order by 2 days.
+    const stopDate = addDays(firstDate, -2)
+    const stopIndex = drives.findLastIndex(({ date }) => date < stopDate)
+    return drives.slice(stopIndex + 1).filter(({ date }) => date >= firstDate)
 }
 
 /** A teen's logged and counted minutes, earlier hours included. */

@@ -3,7 +3,6 @@ import { Notice } from '../../components/Notice'
 import { RowGroup } from '../../components/RowGroup'
 import { formatRelativeDay, formatTimeRange } from '../../domain/formatDate'
 import type { LocalDate } from '../../domain/localDate'
-import { listOverlappingDrives } from '../../domain/logDays'
 import { getMemberName } from '../../domain/supervisors'
 import type { CountedLog } from '../../domain/totals'
 import { useOpenDrive } from '../../hooks/useOpenDrive'
@@ -22,7 +21,7 @@ export function OverlapNotice({ log, today }: OverlapNoticeProps) {
     const openDrive = useOpenDrive()
     const phoneTimeZone = usePhoneTimeZone()
     const members = useMembers()
-    const overlappingDrives = listOverlappingDrives(log)
+    const { overlappingDrives } = log
     if (overlappingDrives.length === 0) return null
 
     return (
