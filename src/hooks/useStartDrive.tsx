@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 
-import { StartSupervisorDialog } from '../components/StartSupervisorDialog'
+import { SupervisorDialog } from '../components/SupervisorDialog'
 import { useServices } from '../context/ServicesProvider'
 import { useSnackbar } from '../context/SnackbarProvider'
 import { useActions } from '../context/StoreProvider'
@@ -42,7 +42,8 @@ export function useStartDrive(): DriveStarter {
             else setPendingTeenId(teenId)
         },
         supervisorDialog: pendingTeenId !== null && (
-            <StartSupervisorDialog
+            <SupervisorDialog
+                message="The timer starts when you choose. Then hand them the phone."
                 onChoose={(supervisorId) => {
                     startTimer(pendingTeenId, supervisorId)
                 }}
