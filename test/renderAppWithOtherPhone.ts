@@ -45,7 +45,7 @@ export async function renderAppWithOtherPhone({
                     ),
                 })
                 await phone.syncOnce()
-                change(phone)
+                await change(phone)
                 await phone.syncOnce()
             })
             await advanceTime(1000)
