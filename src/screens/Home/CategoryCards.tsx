@@ -10,27 +10,37 @@ import { useAppTheme } from '../../theme/theme'
 import { ProgressRing } from './ProgressRing'
 import { useHomeLayout } from './useHomeLayout'
 
+const RING_SIZE = 52
+const DENSE_RING_SIZE = 40
+
 interface CategoryCardsProps {
     categories: CategoryProgress[]
+    /** While false, nothing is known to be required or not. */
+    isGoalChosen: boolean
 }
 
-export function CategoryCards({ categories }: CategoryCardsProps) {
+export function CategoryCards({
+    categories,
+    isGoalChosen,
+}: CategoryCardsProps) {
     const { isNarrow, hasLargeText } = useHomeLayout()
-    const isRingAboveText = !hasLargeText && (isNarrow || categories.length > 2)
+    const isRingAboveText = !hasLargeText && categories.length > 2
+    const isDense = isRingAboveText || (isNarrow && !hasLargeText)
 
     return (
         <View
             style={[
                 hasLargeText ? styles.cardColumn : styles.cardRow,
-                isRingAboveText && styles.denseCardRow,
+                isDense && styles.denseCardRow,
             ]}
         >
             {categories.map((progress) => (
                 <CategoryCard
                     key={progress.category}
                     progress={progress}
+                    status={isGoalChosen ? describeStatus(progress) : 'so far'}
                     isRingAboveText={isRingAboveText}
-                    isInRow={!hasLargeText}
+                    isDense={isDense}
                 />
             ))}
         </View>
@@ -48,23 +58,25 @@ function describeStatus({
 
 interface CategoryCardProps {
     progress: CategoryProgress
+    status: string
     isRingAboveText: boolean
-    isInRow: boolean
+    isDense: boolean
 }
 
 function CategoryCard({
     progress,
+    status,
     isRingAboveText,
-    isInRow,
+    isDense,
 }: CategoryCardProps) {
     const { colors } = useAppTheme()
+    const { hasLargeText } = useHomeLayout()
     const { category, label, fraction, isRequired, isMet } = progress
     if (category === 'total') return null
 
     const hours = isRequired
         ? `${progress.hoursText} of ${progress.goalHoursText}`
         : progress.hoursText
-    const status = describeStatus(progress)
     const textStyle = isRingAboveText && styles.centeredText
 
     return (
@@ -74,18 +86,20 @@ function CategoryCard({
             aria-label={`${label}: ${hours} hours. ${status}`}
             isPadded={false}
             style={[
-                isRingAboveText ? styles.verticalCard : styles.horizontalCard,
-                isInRow && styles.cardInRow,
+                styles.card,
+                isDense && styles.denseCard,
+                isRingAboveText && styles.verticalCard,
+                !hasLargeText && styles.cardInRow,
             ]}
         >
             <ProgressRing
                 fraction={fraction}
-                size={isRingAboveText ? 44 : 52}
+                size={isDense ? DENSE_RING_SIZE : RING_SIZE}
                 color={category === 'day' ? colors.dayBar : colors[category]}
             >
                 <Icon
                     source={isMet ? 'check-bold' : CATEGORY_ICONS[category]}
-                    size={20}
+                    size={isDense ? 18 : 20}
                     color={colors[category]}
                 />
             </ProgressRing>
@@ -94,7 +108,7 @@ function CategoryCard({
                     {label}
                 </AppText>
                 <AppText
-                    variant={isRingAboveText ? 'titleSmall' : 'titleMedium'}
+                    variant={isDense ? 'titleSmall' : 'titleMedium'}
                     style={textStyle}
                 >
                     {`${hours}\u00a0h`}
@@ -111,8 +125,7 @@ const styles = StyleSheet.create({
     cardRow: { flexDirection: 'row', gap: SECTION_GAP },
     denseCardRow: { gap: 8 },
     cardColumn: { gap: SECTION_GAP },
-    cardInRow: { flex: 1 },
-    horizontalCard: {
+    card: {
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,
@@ -120,12 +133,9 @@ const styles = StyleSheet.create({
         paddingLeft: 12,
         paddingRight: 4,
     },
-    verticalCard: {
-        alignItems: 'center',
-        gap: 4,
-        paddingVertical: 10,
-        paddingHorizontal: 4,
-    },
+    denseCard: { gap: 8, paddingVertical: 10, paddingLeft: 8 },
+    verticalCard: { flexDirection: 'column', gap: 4, paddingLeft: 4 },
+    cardInRow: { flex: 1 },
     text: { flexShrink: 1, maxWidth: '100%' },
     centeredText: { textAlign: 'center' },
 })

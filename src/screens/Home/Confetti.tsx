@@ -5,20 +5,21 @@ import { useAppTheme } from '../../theme/theme'
 
 const PIECE_DELAY_MS = 60
 
-/** Positions are percentages of the card, along its edges and clear of its text. */
+/** Every piece lies in the card's padding, so that it is clear of the text at any size. */
 const PIECES = [
-    { left: '4%', top: '9%', angleDegrees: 30 },
-    { left: '10%', top: '3%', angleDegrees: -50 },
-    { left: '41%', top: '5%', angleDegrees: 65 },
-    { left: '52%', top: '2%', angleDegrees: -20 },
-    { left: '66%', top: '5%', angleDegrees: 40 },
-    { left: '79%', top: '2%', angleDegrees: -65 },
-    { left: '89%', top: '7%', angleDegrees: 15 },
-    { left: '95%', top: '19%', angleDegrees: -40 },
-    { left: '96%', top: '68%', angleDegrees: 55 },
-    { left: '90%', top: '90%', angleDegrees: -25 },
-    { left: '44%', top: '92%', angleDegrees: 35 },
-    { left: '4%', top: '86%', angleDegrees: -55 },
+    { position: { left: 7, top: 26 }, angleDegrees: 60 },
+    { position: { left: 22, top: 8 }, angleDegrees: -35 },
+    { position: { left: '38%', top: 7 }, angleDegrees: 40 },
+    { position: { left: '52%', top: 5 }, angleDegrees: -20 },
+    { position: { left: '66%', top: 8 }, angleDegrees: 30 },
+    { position: { left: '80%', top: 5 }, angleDegrees: -45 },
+    { position: { right: 12, top: 12 }, angleDegrees: 25 },
+    { position: { right: 3, top: '34%' }, angleDegrees: -65 },
+    { position: { right: 4, top: '66%' }, angleDegrees: 70 },
+    { position: { right: 20, bottom: 8 }, angleDegrees: -25 },
+    { position: { left: '68%', bottom: 5 }, angleDegrees: 35 },
+    { position: { left: '44%', bottom: 8 }, angleDegrees: -40 },
+    { position: { left: 14, bottom: 10 }, angleDegrees: 45 },
 ] as const
 
 /** Decorates its parent. The pieces fall into position once. */
@@ -28,11 +29,11 @@ export function Confetti() {
 
     return (
         <View aria-hidden style={styles.overlay}>
-            {PIECES.map(({ left, top, angleDegrees }, index) => (
+            {PIECES.map(({ position, angleDegrees }, index) => (
                 <Animated.View
-                    key={left + top}
+                    key={index}
                     entering={FadeInUp.delay(index * PIECE_DELAY_MS)}
-                    style={[styles.position, { left, top }]}
+                    style={[styles.position, position]}
                 >
                     <View
                         style={[

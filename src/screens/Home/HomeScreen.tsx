@@ -50,7 +50,10 @@ function TeenHome({ teen }: TeenHomeProps) {
                 footer={isButtonPinned && driveControl}
             >
                 <SummaryCard log={log} today={today} />
-                <CategoryCards categories={subcategories} />
+                <CategoryCards
+                    categories={subcategories}
+                    isGoalChosen={log.goal.type !== 'none'}
+                />
                 {!isButtonPinned && driveControl}
                 <RefusedNotice />
                 <OverlapNotice log={log} today={today} />

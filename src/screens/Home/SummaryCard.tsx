@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router'
 import { StyleSheet, View } from 'react-native'
-import { Divider, TouchableRipple } from 'react-native-paper'
+import { TouchableRipple } from 'react-native-paper'
 
 import { AppButton } from '../../components/AppButton'
-import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { InfoNote } from '../../components/InfoNote'
 import { describeCountedDifference } from '../../domain/countingReasons'
@@ -13,6 +12,7 @@ import type { CountedLog } from '../../domain/totals'
 import { GUTTER } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
 import { Confetti } from './Confetti'
+import { SummaryDetails } from './SummaryDetails'
 import { buildSummaryText } from './summaryText'
 import { TotalRing } from './TotalRing'
 import { useHomeLayout } from './useHomeLayout'
@@ -31,22 +31,19 @@ export function SummaryCard({ log, today }: SummaryCardProps) {
     const { colors } = useAppTheme()
     const { isNarrow, hasLargeText } = useHomeLayout()
     const { total, hasGoal, isGoalMet } = calculateProgress(log)
-    const { headline, caption, milestone, remarks } = buildSummaryText(
-        log,
-        today,
-    )
+    const text = buildSummaryText(log, today)
     const countedNote = describeCountedDifference(log)
     const ringCaption = total.isRequired
         ? `of ${total.goalHoursText} hours`
         : 'hours'
     const label = [
         `${total.hoursText} ${ringCaption}`,
-        `${headline} ${caption}`,
-        milestone && `${milestone.label} ${milestone.date}`,
-        ...remarks,
+        `${text.headline} ${text.caption}`,
+        [text.outlook, text.date].filter(Boolean).join(' '),
+        text.dateNote,
         countedNote,
     ]
-        .filter((part) => part !== null)
+        .filter(Boolean)
         .join('. ')
     const isCompact = isNarrow && !hasLargeText
     // Muted text lacks contrast on the tinted card.
@@ -87,54 +84,19 @@ export function SummaryCard({ log, today }: SummaryCardProps) {
                                     : styles.textBesideRing
                             }
                         >
-                            <AppText
-                                variant="headlineMedium"
-                                style={isCompact && styles.compactHeadline}
-                            >
-                                {headline}
-                            </AppText>
-                            <AppText variant="bodySmall" tone={detailTone}>
-                                {caption}
-                            </AppText>
-                            {(milestone !== null || remarks.length > 0) && (
-                                <Divider bold style={styles.divider} />
-                            )}
-                            {milestone && (
-                                <>
-                                    <AppText
-                                        variant="bodySmall"
-                                        tone={detailTone}
-                                    >
-                                        {milestone.label}
-                                    </AppText>
-                                    <AppText
-                                        variant="titleMedium"
-                                        style={!isCompact && styles.date}
-                                    >
-                                        {milestone.date}
-                                    </AppText>
-                                </>
-                            )}
-                            {!milestone &&
-                                remarks.map((remark) => (
-                                    <AppText
-                                        key={remark}
-                                        variant="bodySmall"
-                                        tone={detailTone}
-                                    >
-                                        {remark}
-                                    </AppText>
-                                ))}
+                            <SummaryDetails
+                                text={text}
+                                detailTone={detailTone}
+                                isCompact={isCompact}
+                            />
                         </View>
                     </View>
-                    {milestone &&
-                        remarks.map((remark) => (
-                            <InfoNote
-                                key={remark}
-                                icon="calendar-blank-outline"
-                                text={remark}
-                            />
-                        ))}
+                    {text.dateNote !== null && (
+                        <InfoNote
+                            icon="calendar-blank-outline"
+                            text={text.dateNote}
+                        />
+                    )}
                     {countedNote !== null && (
                         <InfoNote text={countedNote} tone={detailTone} />
                     )}
@@ -165,8 +127,5 @@ const styles = StyleSheet.create({
     column: { alignItems: 'center', gap: 12 },
     textBesideRing: { flex: 1 },
     textBelowRing: { alignSelf: 'stretch' },
-    compactHeadline: { fontSize: 22, lineHeight: 28 },
-    divider: { marginVertical: 10 },
-    date: { fontSize: 18, lineHeight: 24 },
     goalButton: { marginHorizontal: GUTTER, marginBottom: GUTTER },
 })

@@ -89,7 +89,11 @@ export function TripButton({ trip }: TripButtonProps) {
                 <View style={styles.row}>
                     <Icon source={icon} size={24} color={onContainer} />
                     <View style={styles.text}>
-                        <AppText variant="titleMedium" {...textProps}>
+                        <AppText
+                            variant="titleMedium"
+                            numberOfLines={2}
+                            {...textProps}
+                        >
                             {title}
                         </AppText>
                         <AppText variant="bodySmall" {...textProps}>

@@ -5,48 +5,48 @@ import type { LocalDate } from '../../domain/localDate'
 import { calculateProgress } from '../../domain/progress'
 import type { CountedLog } from '../../domain/totals'
 
-/** The text beside the main ring, from top to bottom. */
+/** The main card's text outside the ring, from top to bottom. */
 export interface SummaryText {
     /** "23.8 hours" */
     headline: string
     /** "to go in Pennsylvania" */
     caption: string
-    /** "Estimated finish" and "April 18" */
-    milestone: { label: string; date: string } | null
-    /** Phrases that qualify the milestone, or say why there is none. */
-    remarks: string[]
+    /** The label of `date`, such as "Estimated finish", or the reason why there is no date. */
+    outlook: string | null
+    /** "April 18" */
+    date: string | null
+    /** What qualifies `date`. */
+    dateNote: string | null
 }
 
-type Outlook = Pick<SummaryText, 'milestone' | 'remarks'>
+type DateText = Omit<SummaryText, 'headline' | 'caption'>
 
-function describeHoldingPeriod(log: CountedLog, today: LocalDate): Outlook {
+const NO_DATE: DateText = { outlook: null, date: null, dateNote: null }
+
+function describeHoldingPeriod(log: CountedLog, today: LocalDate): DateText {
     const holdingPeriod = findHoldingPeriod(log, today)
-    if (!holdingPeriod) return { milestone: null, remarks: [] }
+    if (!holdingPeriod) return NO_DATE
     const { name, endDate, isOver } = holdingPeriod
     if (endDate === null)
-        return { milestone: null, remarks: [`The ${name} still applies`] }
+        return { ...NO_DATE, outlook: `The ${name} still applies` }
     return {
-        milestone: {
-            label: isOver ? 'Holding period ended' : 'Holding period ends',
-            date: formatLongDate(endDate, today),
-        },
-        remarks: [],
+        outlook: isOver ? 'Holding period ended' : 'Holding period ends',
+        date: formatLongDate(endDate, today),
+        dateNote: null,
     }
 }
 
-function describeEstimate(log: CountedLog, today: LocalDate): Outlook {
+function describeEstimate(log: CountedLog, today: LocalDate): DateText {
     const { finishDate, isEarliest, holdingNote, message } = estimateFinish(
         log,
         today,
     )
-    const remarks = [holdingNote, message].filter((remark) => remark !== null)
-    if (finishDate === null) return { milestone: null, remarks }
+    if (finishDate === null) return { ...NO_DATE, outlook: message }
+    const notes = [holdingNote, message].filter((note) => note !== null)
     return {
-        milestone: {
-            label: isEarliest ? 'Finish at the earliest' : 'Estimated finish',
-            date: formatLongDate(finishDate, today),
-        },
-        remarks,
+        outlook: isEarliest ? 'Finish at the earliest' : 'Estimated finish',
+        date: formatLongDate(finishDate, today),
+        dateNote: notes.length > 0 ? notes.join('. ') : null,
     }
 }
 
@@ -56,20 +56,18 @@ export function buildSummaryText(
 ): SummaryText {
     const { goal, teen } = log
     const { hasGoal, isGoalMet, hoursToGoText } = calculateProgress(log)
-    const goalPhrase = goal.rule ? `in ${goal.name}` : 'for your goal'
 
     if (goal.type === 'none') {
         return {
             headline: goal.name,
             caption: 'Choose a state to see the hours it requires',
-            milestone: null,
-            remarks: [],
+            ...NO_DATE,
         }
     }
     if (!hasGoal) {
         return {
             headline: 'No minimum',
-            caption: `of hours ${goalPhrase}`,
+            caption: goal.rule ? `in ${goal.name}` : 'in this goal',
             ...describeHoldingPeriod(log, today),
         }
     }
@@ -77,13 +75,13 @@ export function buildSummaryText(
         const isWaiting = findHoldingPeriod(log, today)?.isOver === false
         return {
             headline: isWaiting ? 'Hours done' : 'Goal met',
-            caption: `Well done, ${teen.name}!`,
+            caption: `Well done, ${teen.name}`,
             ...describeHoldingPeriod(log, today),
         }
     }
     return {
         headline: `${hoursToGoText} hours`,
-        caption: `to go ${goalPhrase}`,
+        caption: goal.rule ? `to go in ${goal.name}` : 'to go',
         ...describeEstimate(log, today),
     }
 }

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
 
 /** The window height, at the default text size, that fits the tallest cards above the button. */
-const MIN_INLINE_BUTTON_HEIGHT = 740
+const MIN_INLINE_BUTTON_HEIGHT = 800
 /** The window width, at the default text size, that fits a small ring beside its text. */
 const MIN_REGULAR_WIDTH = 372
 
@@ -17,9 +17,11 @@ interface HomeLayout {
 
 export function useHomeLayout(): HomeLayout {
     const { width, height, fontScale } = useWindowDimensions()
+    // Smaller text does not shrink the rings.
+    const scale = Math.max(1, fontScale)
     return {
-        isButtonPinned: height / fontScale < MIN_INLINE_BUTTON_HEIGHT,
-        isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+        isButtonPinned: height / scale < MIN_INLINE_BUTTON_HEIGHT,
+        isNarrow: width / scale < MIN_REGULAR_WIDTH,
         hasLargeText: fontScale >= FIXED_LAYOUT_MAX_FONT_SCALE,
     }
 }

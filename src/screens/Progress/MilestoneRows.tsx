@@ -46,10 +46,10 @@ export function MilestoneRows({ log, today }: MilestoneRowsProps) {
         <RowGroup>
             {hoursDate !== null && (
                 <ListRow
-                    title={`Hours done ${formatLongDate(hoursDate, today)}`}
+                    title={`On pace for ${formatLongDate(hoursDate, today)}`}
                     description={
                         message === null
-                            ? 'At the pace of the last 4 weeks.'
+                            ? 'When the hours are done, going by the last 4 weeks.'
                             : `At the earliest. ${message}.`
                     }
                     leading={<IconAvatar icon="flag-checkered" />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { formatMonthDay, formatShortDate } from '../../domain/formatDate'
 import { formatGoalHours } from '../../domain/formatDuration'
 import { findHoldingPeriod } from '../../domain/holdingPeriod'
-import type { LocalDate } from '../../domain/localDate'
+import { countDaysBetween, type LocalDate } from '../../domain/localDate'
 import { buildRunningTotal } from '../../domain/progressSeries'
 import type { CountedLog } from '../../domain/totals'
 import { useAppTheme } from '../../theme/theme'
@@ -18,6 +18,9 @@ const PLOT_HEIGHT = 128
 const TODAY_LABEL_WIDTH = 48
 /** The distance from either edge within which "Today" would touch a date label. */
 const TODAY_LABEL_MARGIN = 72
+const TODAY_LABEL_MARGIN_WITH_YEAR = 108
+/** On a longer axis, a month and day alone are ambiguous. */
+const MAX_DAYS_WITHOUT_YEAR = 330
 
 interface RunningTotalChartProps {
     log: CountedLog
@@ -36,9 +39,10 @@ export function RunningTotalChart({ log, today }: RunningTotalChartProps) {
         height: PLOT_HEIGHT,
     })
     const { startDate, endDate, todayPoint, goalY, holdingEndX } = geometry
-    const hasTodayLabel =
-        todayPoint.x > TODAY_LABEL_MARGIN &&
-        todayPoint.x < width - TODAY_LABEL_MARGIN
+    const hasYear = countDaysBetween(startDate, endDate) > MAX_DAYS_WITHOUT_YEAR
+    const formatDate = hasYear ? formatShortDate : formatMonthDay
+    const margin = hasYear ? TODAY_LABEL_MARGIN_WITH_YEAR : TODAY_LABEL_MARGIN
+    const hasTodayLabel = todayPoint.x > margin && todayPoint.x < width - margin
 
     return (
         <View
@@ -68,7 +72,7 @@ export function RunningTotalChart({ log, today }: RunningTotalChartProps) {
                 )}
             </View>
             <View style={styles.axis}>
-                <ChartLabel text={formatMonthDay(startDate)} />
+                <ChartLabel text={formatDate(startDate)} />
                 {hasTodayLabel && (
                     <ChartLabel
                         text="Today"
@@ -79,11 +83,7 @@ export function RunningTotalChart({ log, today }: RunningTotalChartProps) {
                     />
                 )}
                 <ChartLabel
-                    text={
-                        endDate === today
-                            ? 'Today'
-                            : formatShortDate(endDate, today)
-                    }
+                    text={endDate === today ? 'Today' : formatDate(endDate)}
                 />
             </View>
             <View style={styles.legend}>
