@@ -126,3 +126,14 @@ export function createTestFamily(overrides: Partial<FamilySeed> = {}) {
         listServerDrives: () => server.getSnapshot(FAMILY_ID).drives,
     }
 }
+
+/** A phone clock that a test sets. Pass it among a client's dependencies. */
+export function createClock(time: string) {
+    let nowMs = Date.parse(time)
+    return {
+        getNowMs: () => nowMs,
+        setTime(newTime: string) {
+            nowMs = Date.parse(newTime)
+        },
+    }
+}

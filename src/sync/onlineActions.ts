@@ -70,7 +70,7 @@ export function createOnlineActions(context: OnlineActionContext) {
     async function pushOutbox() {
         const outcome = await pusher.pushOutbox()
         if (outcome === 'access_ended') return ACCESS_ENDED
-        return outcome === 'unreachable' || getSession().code === null
+        return outcome === 'unreachable' || !store.getState().session?.code
             ? NO_CONNECTION
             : null
     }

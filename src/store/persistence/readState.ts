@@ -17,12 +17,12 @@ import {
     settingsSchema,
 } from './storedFormat'
 
-type Entries = ReadonlyMap<string, string>
+type Entries = ReadonlyMap<string, string | null>
 
 /** The parsers' own errors quote stored text, which must not reach a crash report. */
 function parseEntry<Value>(
     schema: v.GenericSchema<unknown, Value>,
-    text: string | undefined,
+    text: unknown,
     entryName: string,
 ): Value {
     const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text)
@@ -39,7 +39,7 @@ function parseRecords<Kind extends RecordKind>(
     const prefix = getRecordPrefix(copyId, kind)
     const schema = createRecordEntrySchema(kind)
     return [...entries]
-        .filter(([key]) => key.startsWith(prefix))
+        .filter(([key, text]) => key.startsWith(prefix) && text !== null)
         .map(([key, text]) => ({
             id: key.slice(prefix.length),
             ...parseEntry(schema, text, kind),
@@ -49,14 +49,7 @@ function parseRecords<Kind extends RecordKind>(
 async function readEntries(storage: KeyValueStorage): Promise<Entries> {
     const allKeys = await storage.getAllKeys()
     const keys = allKeys.filter((key) => key.startsWith(KEY_PREFIX))
-    const entries = new Map<string, string>()
-    if (keys.length === 0) return entries
-    for (const [key, text] of await storage.multiGet(keys)) {
-        // iOS lists a key without a value after a kill while that value shrank.
-        // That happens as a poll confirms a record, and the next poll repeats it.
-        if (text !== null) entries.set(key, text)
-    }
-    return entries
+    return new Map(keys.length === 0 ? [] : await storage.multiGet(keys))
 }
 
 /** Resolves to null on first launch. Rejects if any entry is unreadable. */
@@ -71,17 +64,20 @@ export async function readState(
         entries.get(ROOT_KEY),
         'root',
     )
-    const settings = entries.has(SETTINGS_KEY)
+    const settings = entries.get(SETTINGS_KEY)
         ? parseEntry(settingsSchema, entries.get(SETTINGS_KEY), 'settings')
         : DEFAULT_SETTINGS
     const state = { ...INITIAL_STATE, deviceId, settings }
     if (!session) return state
 
     const { copyId } = session
-    const cursorText = entries.get(getCursorKey(copyId)) ?? 'null'
+    // iOS lists a key without its value after a kill while that value shrank below
+    // 1,024 characters. Without a cursor, the next poll returns the record.
+    const isComplete = ![...entries.values()].includes(null)
+    const cursorText = isComplete ? entries.get(getCursorKey(copyId)) : null
     return applyStateChange(state, {
         session,
-        cursor: parseEntry(cursorSchema, cursorText, 'cursor'),
+        cursor: parseEntry(cursorSchema, cursorText ?? 'null', 'cursor'),
         records: {
             members: parseRecords(entries, copyId, 'members'),
             teens: parseRecords(entries, copyId, 'teens'),
