@@ -12,7 +12,10 @@ import {
     useOwnMember,
     useSetting,
 } from '../store/hooks'
+import { ListRow } from './ListRow'
+import { NameAvatar } from './NameAvatar'
 import { Notice } from './Notice'
+import { RowGroup } from './RowGroup'
 
 /** What the family should know about its members and phones. Usually renders nothing. */
 export function FamilyNotices() {
@@ -63,12 +66,6 @@ function LinkLogNotice() {
             title="Which log is yours?"
             description="This phone will open on it."
             actions={[
-                ...teens.map((teen) => ({
-                    label: teen.name,
-                    onPress: () => {
-                        linkTeen(teen.id, ownMember.id)
-                    },
-                })),
                 {
                     label: 'Start my own',
                     onPress: () => {
@@ -78,7 +75,21 @@ function LinkLogNotice() {
                     },
                 },
             ]}
-        />
+        >
+            <RowGroup>
+                {teens.map((teen) => (
+                    <ListRow
+                        key={teen.id}
+                        hasChevron
+                        leading={<NameAvatar name={teen.name} />}
+                        title={teen.name}
+                        onPress={() => {
+                            linkTeen(teen.id, ownMember.id)
+                        }}
+                    />
+                ))}
+            </RowGroup>
+        </Notice>
     )
 }
 
@@ -102,8 +113,7 @@ function ShareCodeNotice() {
                 {
                     label: 'Share code',
                     onPress: () => {
-                        shareCode(code)
-                        dismissShareCodePrompt()
+                        shareCode(code, dismissShareCodePrompt)
                     },
                 },
             ]}

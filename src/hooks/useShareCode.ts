@@ -3,7 +3,8 @@ import { formatInvitation } from '../domain/invitation'
 import { useDeviceTask } from './useDeviceTask'
 
 interface CodeSharing {
-    shareCode: (code: string) => void
+    /** Calls `onShared` after the share sheet has closed, unless it failed. */
+    shareCode: (code: string, onShared?: () => void) => void
     copyCode: (code: string) => void
 }
 
@@ -13,9 +14,9 @@ export function useShareCode(): CodeSharing {
     const runDeviceTask = useDeviceTask()
 
     return {
-        shareCode: (code) => {
+        shareCode: (code, onShared) => {
             void runDeviceTask(
-                () => exporter.shareText(formatInvitation(code)),
+                () => exporter.shareText(formatInvitation(code)).then(onShared),
                 { failure: 'Couldn’t share the code. Try again.' },
             )
         },

@@ -15,7 +15,7 @@ function describeRecord({ kind, record }: UnsentRecord): string {
         }
         case 'skillTicks':
             return (
-                SKILLS.find(({ key }) => key === record.skillKey)?.label ??
+                SKILLS.find(({ key }) => key === record.skillKey)?.name ??
                 'A skill'
             )
         default:

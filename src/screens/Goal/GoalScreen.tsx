@@ -10,10 +10,9 @@ import { contentStyles, ScreenLayout } from '../../components/ScreenLayout'
 import { resolveGoal } from '../../domain/goal'
 import { parsePermitDate } from '../../domain/goalInput'
 import type { Teen } from '../../domain/records'
-import { toLocalDate } from '../../domain/zonedTime'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
-import { useNow } from '../../hooks/useNow'
 import { useSaveGoal } from '../../hooks/useSaveGoal'
+import { useToday } from '../../hooks/useToday'
 import type { TeenChanges } from '../../store/actions/teenActions'
 import { useDrives } from '../../store/hooks'
 import { SECTION_GAP } from '../../theme/metrics'
@@ -36,7 +35,7 @@ interface GoalFormProps {
 function GoalForm({ teen }: GoalFormProps) {
     const saveGoal = useSaveGoal(teen.id)
     const hasDrives = useDrives(teen.id).length > 0
-    const today = toLocalDate(useNow(), teen.timeZone)
+    const today = useToday(teen.timeZone)
     const [query, setQuery] = useState('')
     const [isSearching, setIsSearching] = useState(false)
     const [changes, setChanges] = useState<TeenChanges>({})

@@ -19,6 +19,8 @@ export function StateSearch({
     const { colors } = useAppTheme()
     return (
         <Searchbar
+            role="searchbox"
+            accessibilityRole={undefined}
             aria-label="Search states"
             searchAccessibilityLabel="Show all states"
             clearAccessibilityLabel="Clear search"
@@ -32,6 +34,8 @@ export function StateSearch({
             onIconPress={() => {
                 onChangeQuery('')
             }}
+            // Without `right`, screen readers reach the invisible clear button of an empty field.
+            right={() => null}
             style={{ backgroundColor: colors.bar }}
             inputStyle={{ color: colors.onSurface }}
         />

@@ -1,0 +1,31 @@
+import { screen, type userEvent } from '@testing-library/react-native'
+
+import { advanceTime } from './renderApp'
+
+type User = ReturnType<typeof userEvent.setup>
+
+/** Presses each button in turn, and lets the requests that it starts finish. */
+export async function pressButtons(user: User, ...names: (string | RegExp)[]) {
+    for (const name of names) {
+        await user.press(screen.getByRole('button', { name }))
+        await advanceTime(0)
+    }
+}
+
+/** Replaces the text of the field that has this label. */
+export async function fillField(user: User, label: string, text: string) {
+    await user.paste(screen.getByLabelText(label), text)
+}
+
+/** Selects a state on the Goal screen, without saving. */
+export async function selectState(user: User, state: string) {
+    await fillField(user, 'Search states', state)
+    await user.press(
+        screen.getByRole('radio', { name: new RegExp(`^${state},`) }),
+    )
+}
+
+/** Paper gives a tab the role `button` on iOS, where VoiceOver has no tab role. */
+export async function openTab(user: User, name: string) {
+    await user.press(screen.getByRole(/^(tab|button)$/, { name }))
+}
