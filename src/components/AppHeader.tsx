@@ -34,7 +34,12 @@ export function AppHeader({ title, leadingAction, children }: AppHeaderProps) {
                     {...leadingAction}
                 />
             )}
-            <View style={styles.title}>
+            <View
+                style={[
+                    styles.title,
+                    leadingAction === null && styles.firstTitle,
+                ]}
+            >
                 {typeof title === 'string' ? (
                     <HeaderTitle title={title} />
                 ) : (
@@ -66,5 +71,6 @@ export function HeaderTitle({ title }: HeaderTitleProps) {
 
 const styles = StyleSheet.create({
     title: { flex: 1, flexDirection: 'row', paddingHorizontal: 8 },
+    firstTitle: { paddingLeft: 16 },
     titleText: { flexShrink: 1 },
 })
