@@ -8,6 +8,9 @@ import { StartupError, type Env } from './env.ts'
 
 const SHUTDOWN_TIMEOUT_MS = 10_000
 
+// After a restart, every open app reconnects within seconds.
+const ACCEPT_BACKLOG = 4096
+
 const HTTP_OPTIONS = {
     // Longer than a proxy's usual 60 s, so that the proxy closes first.
     keepAliveTimeout: 75_000,
@@ -31,7 +34,14 @@ export async function startHttpServer(env: Env, dependencies: Dependencies) {
     })
 
     try {
-        await once(server.listen(env.PORT, env.HOST), 'listening')
+        await once(
+            server.listen({
+                port: env.PORT,
+                host: env.HOST,
+                backlog: ACCEPT_BACKLOG,
+            }),
+            'listening',
+        )
     } catch (error) {
         throw new StartupError(
             `Cannot listen on PORT ${env.PORT}. ${String(error)}`,

@@ -1,8 +1,7 @@
 import pg from 'pg'
 import type { Logger } from 'pino'
-import { CONNECTION_OPTIONS } from '../database/database.ts'
+import { CHANGE_CHANNEL, CONNECTION_OPTIONS } from '../database/database.ts'
 import type { LongPolls } from './longPolls.ts'
-import { CHANGE_CHANNEL } from './revisions.ts'
 
 const RECONNECT_DELAY_MS = 1000
 

@@ -106,10 +106,13 @@ describe('the cursor', () => {
     ])(
         'after %i revisions gives isFullSnapshot %s',
         async (count, isFullSnapshot) => {
-            await server.dependencies.database.runTransaction(async (orm) => {
-                for (let index = 0; index < count; index++)
-                    await advanceRevision(orm, phone.familyId)
-            })
+            await server.dependencies.database.writeFamily(
+                phone.familyId,
+                async (orm) => {
+                    for (let index = 0; index < count; index++)
+                        await advanceRevision(orm, phone.familyId)
+                },
+            )
 
             expect(await phone.getChanges(cursor)).toMatchObject({
                 isFullSnapshot,

@@ -7,11 +7,12 @@ import { getChangesRoute } from './routes.ts'
 // For fewer drives, gzip costs more CPU than the bytes it saves are worth.
 const MIN_COMPRESSED_DRIVE_COUNT = 20
 
+const compressResponse = compress()
+
 export function registerChangeHandlers(
     app: OpenAPIHono,
     { database, longPolls }: Dependencies,
 ) {
-    app.use(getChangesRoute.getRoutingPath(), compress())
     app.openapi(getChangesRoute, async (c) => {
         const credentials = c.get('credentials')
         const { since, timeoutSeconds } = c.req.valid('query')
@@ -24,16 +25,17 @@ export function registerChangeHandlers(
             () => readChanges(database, credentials, since),
             ({ cursor }) => cursor !== since,
         )
-        // compress() skips a reply that is marked no-transform.
-        const isLarge = changes.drives.length >= MIN_COMPRESSED_DRIVE_COUNT
-        return c.json(
+        const response = c.json(
             { ...changes, serverTime: new Date().toISOString() },
             200,
-            {
-                'Cache-Control': isLarge
-                    ? 'no-store'
-                    : 'no-store, no-transform',
-            },
+            { 'Cache-Control': 'no-store' },
         )
+        if (changes.drives.length >= MIN_COMPRESSED_DRIVE_COUNT) {
+            // Not registered as middleware, which every waiting poll would pay for.
+            c.res = response
+            await compressResponse(c, () => Promise.resolve())
+        }
+        // Hono sends c.res instead once that is set.
+        return response
     })
 }

@@ -1,6 +1,6 @@
 import type { Database, Orm } from '../database/database.ts'
 import { driveQueries, toDrive } from '../drives/rows.ts'
-import { readFamilyState } from '../families/access.ts'
+import { readFamilyState } from '../families/familyState.ts'
 import type { Credentials } from '../http/credentials.ts'
 import { memberQueries, toMember } from '../members/rows.ts'
 import { skillTickQueries, toSkillTick } from '../skillTicks/rows.ts'

@@ -1,48 +1,63 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, sql, type SQLWrapper } from 'drizzle-orm'
 import { memoize, type Orm } from '../database/database.ts'
 import { families, revisions } from '../database/tables.ts'
 
-export const CHANGE_CHANNEL = 'family_changed'
-
 /** A cursor older than this many writes gets a full snapshot. */
-export const RETAINED_REVISION_COUNT = 1000
+const RETAINED_REVISION_COUNT = 1000
 
 const CURSOR_PATTERN = /^(\d{1,9})\./
 
 const familyIdParameter = sql.placeholder('familyId')
 
-const getAdvanceQuery = memoize((orm: Orm) => {
+function isRevisionRow(revision: SQLWrapper) {
+    return and(
+        eq(revisions.familyId, familyIdParameter),
+        eq(revisions.revision, revision),
+    )
+}
+
+/**
+ * The WITH clauses that give the family its next revision. Under the family's
+ * row lock, revisions are in commit order, so a cursor never skips a row.
+ */
+export function defineNextRevision(orm: Orm) {
     const advanced = orm.$with('advanced').as(
         orm
             .update(families)
             .set({ revision: sql`${families.revision} + 1` })
             .where(eq(families.id, familyIdParameter))
-            .returning({ revision: families.revision }),
+            .returning({
+                revision: families.revision,
+            }),
     )
-    const revision = sql`(select ${advanced.revision} from ${advanced})`
+    const revision = sql`(select revision from ${advanced})`
+    const recorded = orm
+        .$with('recorded')
+        .as(
+            orm
+                .insert(revisions)
+                .values({ familyId: familyIdParameter, revision }),
+        )
     const pruned = orm
         .$with('pruned')
         .as(
             orm
                 .delete(revisions)
                 .where(
-                    and(
-                        eq(revisions.familyId, familyIdParameter),
-                        eq(
-                            revisions.revision,
-                            sql`${revision} - ${RETAINED_REVISION_COUNT}`,
-                        ),
+                    isRevisionRow(
+                        sql`${revision} - ${RETAINED_REVISION_COUNT}`,
                     ),
                 ),
         )
+    return { revision, clauses: [advanced, recorded, pruned] as const }
+}
+
+const getAdvanceQuery = memoize((orm: Orm) => {
+    const { clauses } = defineNextRevision(orm)
     return orm
-        .with(advanced, pruned)
-        .insert(revisions)
-        .values({ familyId: familyIdParameter, revision })
-        .returning({
-            revision: revisions.revision,
-            notification: sql`pg_notify(${CHANGE_CHANNEL}, ${revisions.familyId}::text)`,
-        })
+        .with(...clauses)
+        .select()
+        .from(clauses[0])
         .prepare('advance_revision')
 })
 
@@ -50,23 +65,13 @@ const getTokenQuery = memoize((orm: Orm) =>
     orm
         .select({ revision: revisions.revision, token: revisions.token })
         .from(revisions)
-        .where(
-            and(
-                eq(revisions.familyId, familyIdParameter),
-                eq(revisions.revision, sql.placeholder('revision')),
-            ),
-        )
+        .where(isRevisionRow(sql.placeholder('revision')))
         .prepare('find_revision'),
 )
 
-/**
- * Returns the revision to write to the changed rows, and wakes the family's
- * long polls at commit. The family's row lock orders revisions by commit.
- */
+/** For a change to the family itself. Saving a record advances it already. */
 export async function advanceRevision(orm: Orm, familyId: string) {
-    const [row] = await getAdvanceQuery(orm).execute({ familyId })
-    if (!row) throw new Error('The insert into revisions returned no row.')
-    return row.revision
+    await getAdvanceQuery(orm).execute({ familyId })
 }
 
 export function formatCursor(row: { revision: number; token: string }) {

@@ -1,6 +1,6 @@
 import { createRoute } from '@hono/zod-openapi'
 import { familyAccess } from '../http/credentials.ts'
-import { describeResponses, idParamsSchema } from '../http/routeParts.ts'
+import { describeResponses } from '../http/routeParts.ts'
 import { changeSetSchema, changesQuerySchema } from './schemas.ts'
 
 export const getChangesRoute = createRoute({
@@ -9,7 +9,7 @@ export const getChangesRoute = createRoute({
     path: '/families/{id}/changes',
     operationId: 'getChanges',
     summary: 'Get the records that changed after a cursor, as a long poll',
-    request: { params: idParamsSchema, query: changesQuerySchema },
+    request: { query: changesQuerySchema },
     responses: describeResponses(
         changeSetSchema,
         'The changed records; none when the timeout passed.',

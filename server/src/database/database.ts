@@ -8,6 +8,8 @@ export type Orm = NodePgDatabase
 
 export type Database = ReturnType<typeof createDatabase>
 
+export const CHANGE_CHANNEL = 'family_changed'
+
 export const CONNECTION_OPTIONS = {
     application_name: 'rightseat',
     connectionTimeoutMillis: 10_000,
@@ -59,8 +61,9 @@ export function createDatabase(env: Env, logger: Logger) {
 
     // Drizzle's transaction() makes a new Orm each time, which would discard
     // the prepared queries.
-    async function runBetween<Result>(
+    async function runTransaction<Result>(
         beginStatement: string,
+        commitStatement: string,
         runQueries: (orm: Orm) => Promise<Result>,
     ) {
         const client = await pool.connect()
@@ -68,7 +71,7 @@ export function createDatabase(env: Env, logger: Logger) {
         try {
             await client.query(beginStatement)
             const result = await runQueries(getOrm(client))
-            await client.query('commit')
+            await client.query(commitStatement)
             isTransactionOpen = false
             return result
         } catch (error) {
@@ -81,15 +84,29 @@ export function createDatabase(env: Env, logger: Logger) {
         }
     }
 
-    return {
-        pool,
-        orm: getOrm(pool),
-        runTransaction: <Result>(runQueries: (orm: Orm) => Promise<Result>) =>
-            runBetween('begin isolation level read committed', runQueries),
-        readSnapshot: <Result>(runQueries: (orm: Orm) => Promise<Result>) =>
-            runBetween(
-                'begin isolation level repeatable read read only',
-                runQueries,
-            ),
+    /**
+     * A transaction that then wakes the family's long polls in every process.
+     * NOTIFY follows the commit, in the same round trip: inside a transaction
+     * it would hold a global lock during fsync and serialize all writes.
+     */
+    function writeFamily<Result>(
+        familyId: string,
+        runQueries: (orm: Orm) => Promise<Result>,
+    ) {
+        return runTransaction(
+            'begin isolation level read committed',
+            `commit; notify ${CHANGE_CHANNEL}, ${pg.escapeLiteral(familyId)}`,
+            runQueries,
+        )
     }
+
+    function readSnapshot<Result>(runQueries: (orm: Orm) => Promise<Result>) {
+        return runTransaction(
+            'begin isolation level repeatable read read only',
+            'commit',
+            runQueries,
+        )
+    }
+
+    return { pool, orm: getOrm(pool), writeFamily, readSnapshot }
 }

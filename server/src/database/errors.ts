@@ -8,3 +8,9 @@ export function getDatabaseError(error: unknown) {
 }
 
 export const FOREIGN_KEY_VIOLATION = '23503'
+
+/** For a query on a row that the transaction has locked. */
+export function requireRow<Row>([row]: Row[]) {
+    if (!row) throw new Error('Expected the query to return 1 row, got 0.')
+    return row
+}

@@ -97,7 +97,8 @@ it('delivers a write whose notification was lost to an open long poll', async ()
 })
 
 it('survives losing a connection in the middle of a transaction', async () => {
-    const transaction = server.dependencies.database.runTransaction(
+    const transaction = server.dependencies.database.writeFamily(
+        phone.familyId,
         async () => {
             await terminateConnections()
             await expect

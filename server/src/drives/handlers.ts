@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from '@hono/zod-openapi'
-import { advanceRevision } from '../changes/revisions.ts'
 import type { Orm } from '../database/database.ts'
 import type { Dependencies } from '../dependencies.ts'
 import { lockFamily } from '../families/access.ts'
@@ -7,10 +6,9 @@ import { ApiError } from '../http/apiError.ts'
 import type { Credentials } from '../http/credentials.ts'
 import { requireMatchingId } from '../http/routeParts.ts'
 import { MAX_DRIVE_LEAD_MS, MAX_DRIVE_ROWS } from '../limits.ts'
-import { memberQueries } from '../members/rows.ts'
 import { rejectClockSkew } from '../records/clockSkew.ts'
 import { putDriveRoute } from './routes.ts'
-import { driveQueries, toDrive } from './rows.ts'
+import { driveQueries, readDriveContext, toDrive } from './rows.ts'
 import type { DriveInput } from './schemas.ts'
 
 /** Running, then discarded while running, then ended. */
@@ -36,26 +34,6 @@ function rejectFutureDrive({ start, end, deleted }: DriveInput) {
     }
 }
 
-// An inactive supervisor is accepted: the drive may predate the removal.
-async function rejectTeenSupervisor(orm: Orm, familyId: string, id: string) {
-    const supervisor = await memberQueries.findRow(orm, familyId, id)
-    if (supervisor?.role === 'teen') {
-        throw new ApiError(
-            'supervisor_not_adult',
-            'supervisorId must name a member with role adult.',
-        )
-    }
-}
-
-async function enforceDriveLimit(orm: Orm, familyId: string) {
-    if ((await driveQueries.countRows(orm, familyId)) >= MAX_DRIVE_ROWS) {
-        throw new ApiError(
-            'drive_limit',
-            `A family holds at most ${MAX_DRIVE_ROWS} drives, including deleted ones.`,
-        )
-    }
-}
-
 async function storeDrive(
     orm: Orm,
     credentials: Credentials,
@@ -66,20 +44,30 @@ async function storeDrive(
     rejectClockSkew('updatedAt', input.updatedAt)
     rejectFutureDrive(input)
 
-    const stored = await driveQueries.findRow(orm, familyId, input.id)
-    if (stored && !isNewerDrive(input, stored)) return toDrive(stored)
-    if (!stored) await enforceDriveLimit(orm, familyId)
-    await rejectTeenSupervisor(orm, familyId, input.supervisorId)
-
-    const row = {
-        ...input,
+    const { stored, supervisorRole, driveCount } = await readDriveContext(
+        orm,
         familyId,
-        createdBy: stored?.createdBy ?? caller.id,
-        updatedBy: caller.id,
-        revision: await advanceRevision(orm, familyId),
+        input,
+    )
+    if (stored && !isNewerDrive(input, stored)) return toDrive(stored)
+    if (!stored && driveCount >= MAX_DRIVE_ROWS) {
+        throw new ApiError(
+            'drive_limit',
+            `A family holds at most ${MAX_DRIVE_ROWS} drives, including deleted ones.`,
+        )
     }
-    await driveQueries.upsertRow(orm, row)
-    return toDrive(row)
+    // An inactive supervisor is accepted: the drive may predate the removal.
+    if (supervisorRole === 'teen') {
+        throw new ApiError(
+            'supervisor_not_adult',
+            'supervisorId must name a member with role adult.',
+        )
+    }
+
+    const createdBy = stored?.createdBy ?? caller.id
+    const drive = { ...input, familyId, createdBy, updatedBy: caller.id }
+    await driveQueries.saveRow(orm, drive)
+    return drive
 }
 
 export function registerDriveHandlers(
@@ -87,9 +75,10 @@ export function registerDriveHandlers(
     { database }: Dependencies,
 ) {
     app.openapi(putDriveRoute, async (c) => {
+        const credentials = c.get('credentials')
         requireMatchingId(c.req.valid('param'), c.req.valid('json'))
-        const drive = await database.runTransaction((orm) =>
-            storeDrive(orm, c.get('credentials'), c.req.valid('json')),
+        const drive = await database.writeFamily(credentials.familyId, (orm) =>
+            storeDrive(orm, credentials, c.req.valid('json')),
         )
         return c.json(drive, 200)
     })

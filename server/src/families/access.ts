@@ -1,7 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { memoize, type Orm } from '../database/database.ts'
-import { families, members, revisions } from '../database/tables.ts'
-import { formatCursor } from '../changes/revisions.ts'
+import { families, members } from '../database/tables.ts'
 import { ApiError } from '../http/apiError.ts'
 import type { Credentials } from '../http/credentials.ts'
 
@@ -11,44 +10,24 @@ export const familyColumns = {
     createdAt: families.createdAt,
 }
 
-const isCallerRow = and(
-    eq(members.familyId, families.id),
-    eq(families.id, sql.placeholder('familyId')),
-    eq(members.deviceHash, sql.placeholder('deviceHash')),
-)
-
 // Locks both rows: after waiting for a lock, PostgreSQL re-reads only locked
 // rows, and an unlocked member row would miss a removal made in the meantime.
 const getLockQuery = memoize((orm: Orm) =>
     orm
         .select({ id: members.id, role: members.role, active: members.active })
         .from(families)
-        .innerJoin(members, isCallerRow)
+        .innerJoin(members, eq(members.familyId, families.id))
+        .where(
+            and(
+                eq(families.id, sql.placeholder('familyId')),
+                eq(members.deviceHash, sql.placeholder('deviceHash')),
+            ),
+        )
         .for('no key update')
         .prepare('lock_family'),
 )
 
-const getStateQuery = memoize((orm: Orm) =>
-    orm
-        .select({
-            ...familyColumns,
-            active: members.active,
-            revision: revisions.revision,
-            token: revisions.token,
-        })
-        .from(families)
-        .innerJoin(members, isCallerRow)
-        .innerJoin(
-            revisions,
-            and(
-                eq(revisions.familyId, families.id),
-                eq(revisions.revision, families.revision),
-            ),
-        )
-        .prepare('read_family_state'),
-)
-
-function requireKnownDevice<Row>([row]: Row[]) {
+export function requireKnownDevice<Row>(row: Row | undefined) {
     if (!row) {
         throw new ApiError(
             'unknown_device',
@@ -67,9 +46,8 @@ export function requireActive<Row extends { active: boolean }>(member: Row) {
 
 /** Locks the family until commit. The caller returned may be inactive. */
 export async function lockFamilyForDevice(orm: Orm, credentials: Credentials) {
-    return requireKnownDevice(
-        await getLockQuery(orm).execute({ ...credentials }),
-    )
+    const [caller] = await getLockQuery(orm).execute({ ...credentials })
+    return requireKnownDevice(caller)
 }
 
 /** The first step of a write. Locks the family and returns the caller. */
@@ -83,14 +61,4 @@ export async function lockFamilyAsAdult(orm: Orm, credentials: Credentials) {
         throw new ApiError('adults_only', 'The member must have role adult.')
     }
     return caller
-}
-
-/** The first step of a read. Returns the family and its current cursor. */
-export async function readFamilyState(orm: Orm, credentials: Credentials) {
-    const rows = await getStateQuery(orm).execute({ ...credentials })
-    const row = requireActive(requireKnownDevice(rows))
-    return {
-        family: { id: row.id, code: row.code, createdAt: row.createdAt },
-        cursor: formatCursor(row),
-    }
 }

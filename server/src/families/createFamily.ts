@@ -66,7 +66,9 @@ export async function createFamily(
 
     await rateLimits.countNewFamily(clientAddress)
     const created = await retryWithNewCode(generateFamilyCode, (code) =>
-        database.runTransaction((orm) => insertFamily(orm, request, code)),
+        database.writeFamily(request.familyId, (orm) =>
+            insertFamily(orm, request, code),
+        ),
     )
     return created ?? createFamily(dependencies, request, clientAddress)
 }

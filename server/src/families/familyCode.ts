@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import type { Orm } from '../database/database.ts'
 import { families } from '../database/tables.ts'
-import { getDatabaseError } from '../database/errors.ts'
+import { getDatabaseError, requireRow } from '../database/errors.ts'
 import { familyColumns } from './access.ts'
 
 // No I or O, which read as 1 and 0.
@@ -45,11 +45,10 @@ export async function updateFamilyCode(
     familyId: string,
     code: string,
 ) {
-    const [family] = await orm
+    const rows = await orm
         .update(families)
         .set({ code })
         .where(eq(families.id, familyId))
         .returning(familyColumns)
-    if (!family) throw new Error('The update of families returned no row.')
-    return family
+    return requireRow(rows)
 }

@@ -77,8 +77,6 @@ async function deleteFamily(orm: Orm, credentials: Credentials) {
             'Only the last adult with a device can delete the family.',
         )
     }
-    // Wakes the open long polls, which then find no family.
-    await advanceRevision(orm, familyId)
     await orm.delete(families).where(eq(families.id, familyId))
 }
 
@@ -104,30 +102,33 @@ export function registerFamilyHandlers(
             deviceHash: c.get('deviceHash'),
         }
         const membership = await rateLimits.limitJoin(getClientAddress(c), () =>
-            database.runTransaction((orm) => joinFamily(orm, request)),
+            joinFamily(database, request),
         )
         return c.json(membership, 200)
     })
 
     app.openapi(leaveFamilyRoute, async (c) => {
-        await database.runTransaction((orm) =>
-            leaveFamily(orm, c.get('credentials')),
+        const credentials = c.get('credentials')
+        await database.writeFamily(credentials.familyId, (orm) =>
+            leaveFamily(orm, credentials),
         )
         return c.json(ACKNOWLEDGEMENT, 200)
     })
 
     app.openapi(replaceFamilyCodeRoute, async (c) => {
+        const credentials = c.get('credentials')
         const family = await retryWithNewCode(generateFamilyCode, (code) =>
-            database.runTransaction((orm) =>
-                replaceFamilyCode(orm, c.get('credentials'), code),
+            database.writeFamily(credentials.familyId, (orm) =>
+                replaceFamilyCode(orm, credentials, code),
             ),
         )
         return c.json(family, 200)
     })
 
     app.openapi(deleteFamilyRoute, async (c) => {
-        await database.runTransaction((orm) =>
-            deleteFamily(orm, c.get('credentials')),
+        const credentials = c.get('credentials')
+        await database.writeFamily(credentials.familyId, (orm) =>
+            deleteFamily(orm, credentials),
         )
         return c.json(ACKNOWLEDGEMENT, 200)
     })

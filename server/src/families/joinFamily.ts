@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
-import type { Orm } from '../database/database.ts'
+import type { Database, Orm } from '../database/database.ts'
 import { families } from '../database/tables.ts'
 import { ApiError } from '../http/apiError.ts'
 import {
@@ -62,25 +62,36 @@ async function addMember(orm: Orm, familyId: string, request: JoinRequest) {
 
     // A device hash identifies one row of the family.
     if (deviceRow) {
-        await memberQueries.upsertRow(orm, { ...deviceRow, deviceHash: null })
+        await saveMember(orm, { ...deviceRow, deviceHash: null })
     }
     return saveMember(orm, member)
 }
 
-export async function joinFamily(orm: Orm, request: JoinRequest) {
+/** In a transaction, the row lock keeps the code from being replaced. */
+async function selectFamilyByCode(orm: Orm, code: string) {
     const [family] = await orm
         .select(familyColumns)
         .from(families)
-        .where(eq(families.code, normalizeFamilyCode(request.code)))
+        .where(eq(families.code, normalizeFamilyCode(code)))
         .for('no key update')
     if (!family) {
         throw new ApiError('code_not_found', 'No family has this code.')
     }
-    if ((request.expectedFamilyId ?? family.id) !== family.id) {
-        throw new ApiError(
-            'different_family',
-            'The code belongs to a family other than expectedFamilyId.',
-        )
-    }
-    return { family, member: await addMember(orm, family.id, request) }
+    return family
+}
+
+export async function joinFamily(database: Database, request: JoinRequest) {
+    const familyId =
+        request.expectedFamilyId ??
+        (await selectFamilyByCode(database.orm, request.code)).id
+    return database.writeFamily(familyId, async (orm) => {
+        const family = await selectFamilyByCode(orm, request.code)
+        if (family.id !== familyId) {
+            throw new ApiError(
+                'different_family',
+                'The code belongs to a family other than expectedFamilyId.',
+            )
+        }
+        return { family, member: await addMember(orm, familyId, request) }
+    })
 }

@@ -4,7 +4,6 @@ import {
     acknowledgementSchema,
     describeBody,
     describeResponses,
-    idParamsSchema,
 } from '../http/routeParts.ts'
 import {
     createFamilyInputSchema,
@@ -52,7 +51,6 @@ export const leaveFamilyRoute = createRoute({
     path: '/families/{id}/leave',
     operationId: 'leaveFamily',
     summary: "End this device's access",
-    request: { params: idParamsSchema },
     responses: describeResponses(
         acknowledgementSchema,
         'The member is inactive.',
@@ -66,7 +64,6 @@ export const replaceFamilyCodeRoute = createRoute({
     path: '/families/{id}/code',
     operationId: 'replaceFamilyCode',
     summary: 'Replace the family code',
-    request: { params: idParamsSchema },
     responses: describeResponses(familySchema, 'The family with a new code.', [
         'adults_only',
     ]),
@@ -78,7 +75,6 @@ export const deleteFamilyRoute = createRoute({
     path: '/families/{id}',
     operationId: 'deleteFamily',
     summary: 'Erase the family and all its records',
-    request: { params: idParamsSchema },
     responses: describeResponses(
         acknowledgementSchema,
         'The family is erased.',

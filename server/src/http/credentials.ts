@@ -75,8 +75,17 @@ export const memberAccess = {
     middleware: requireCredentials,
 }
 
+const familyIdParameter = {
+    name: 'id',
+    in: 'path',
+    required: true,
+    description: 'Must equal X-Family-Id.',
+    schema: { type: 'string' },
+} as const
+
 /** Route options for a path under `/families/{id}`. */
 export const familyAccess = {
     security: memberAccess.security,
+    parameters: [familyIdParameter],
     middleware: requirePathCredentials,
 }

@@ -1,12 +1,9 @@
 import type { OpenAPIHono } from '@hono/zod-openapi'
 import type { Orm } from '../database/database.ts'
 import type { Dependencies } from '../dependencies.ts'
-import {
-    lockFamily,
-    lockFamilyAsAdult,
-    readFamilyState,
-} from '../families/access.ts'
+import { lockFamily, lockFamilyAsAdult } from '../families/access.ts'
 import { retryWithNewCode, updateFamilyCode } from '../families/familyCode.ts'
+import { readFamilyState } from '../families/familyState.ts'
 import { ApiError } from '../http/apiError.ts'
 import type { Credentials } from '../http/credentials.ts'
 import { rejectClockSkew } from '../records/clockSkew.ts'
@@ -68,18 +65,20 @@ export function registerMemberHandlers(
     { database, generateFamilyCode }: Dependencies,
 ) {
     app.openapi(putMemberRoute, async (c) => {
+        const credentials = c.get('credentials')
         const input = { ...c.req.valid('json'), ...c.req.valid('param') }
-        const member = await database.runTransaction((orm) =>
-            storeMember(orm, c.get('credentials'), input),
+        const member = await database.writeFamily(credentials.familyId, (orm) =>
+            storeMember(orm, credentials, input),
         )
         return c.json(member, 200)
     })
 
     app.openapi(removeMemberRoute, async (c) => {
+        const credentials = c.get('credentials')
         const memberId = c.req.valid('param').id
         const family = await retryWithNewCode(generateFamilyCode, (code) =>
-            database.runTransaction((orm) =>
-                removeMember(orm, c.get('credentials'), { memberId, code }),
+            database.writeFamily(credentials.familyId, (orm) =>
+                removeMember(orm, credentials, { memberId, code }),
             ),
         )
         return c.json(family, 200)

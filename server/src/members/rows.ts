@@ -1,4 +1,3 @@
-import { advanceRevision } from '../changes/revisions.ts'
 import type { Orm } from '../database/database.ts'
 import { members } from '../database/tables.ts'
 import { ApiError } from '../http/apiError.ts'
@@ -6,7 +5,7 @@ import { MAX_ACTIVE_MEMBERS, MAX_MEMBER_ROWS } from '../limits.ts'
 import { defineRecordQueries } from '../records/recordQueries.ts'
 import type { Member } from './schemas.ts'
 
-export type MemberRow = typeof members.$inferSelect
+export type MemberRow = Omit<typeof members.$inferSelect, 'revision'>
 
 export const memberQueries = defineRecordQueries(members)
 
@@ -28,13 +27,8 @@ export function toMember(row: MemberRow): Member {
     }
 }
 
-export async function saveMember(
-    orm: Orm,
-    fields: Omit<MemberRow, 'revision'>,
-) {
-    const revision = await advanceRevision(orm, fields.familyId)
-    const row = { ...fields, revision }
-    await memberQueries.upsertRow(orm, row)
+export async function saveMember(orm: Orm, row: MemberRow) {
+    await memberQueries.saveRow(orm, row)
     return toMember(row)
 }
 

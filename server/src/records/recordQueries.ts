@@ -8,6 +8,7 @@ import {
     sql,
 } from 'drizzle-orm'
 import type { PgTable } from 'drizzle-orm/pg-core'
+import { defineNextRevision } from '../changes/revisions.ts'
 import { memoize, type Orm } from '../database/database.ts'
 import type { drives, members, skillTicks, teens } from '../database/tables.ts'
 
@@ -17,12 +18,11 @@ type RecordTable =
 function prepareQueries(orm: Orm, table: RecordTable) {
     const tableName = getTableName(table)
     const isInFamily = eq(table.familyId, sql.placeholder('familyId'))
-    const allPlaceholders = Object.fromEntries(
-        Object.keys(getTableColumns(table)).map((key) => [
-            key,
-            sql`${sql.placeholder(key)}`,
-        ]),
+    const { revision, clauses } = defineNextRevision(orm)
+    const placeholders = Object.keys(getTableColumns(table)).map(
+        (key) => [key, sql`${sql.placeholder(key)}`] as const,
     )
+    const values = { ...Object.fromEntries(placeholders), revision }
     return {
         find: orm
             .select()
@@ -42,14 +42,15 @@ function prepareQueries(orm: Orm, table: RecordTable) {
             .from(table)
             .where(isInFamily)
             .prepare(`count_${tableName}`),
-        upsert: orm
+        save: orm
+            .with(...clauses)
             .insert<PgTable>(table)
-            .values(allPlaceholders)
+            .values(values)
             .onConflictDoUpdate({
                 target: [table.familyId, table.id],
-                set: allPlaceholders,
+                set: values,
             })
-            .prepare(`upsert_${tableName}`),
+            .prepare(`save_${tableName}`),
     }
 }
 
@@ -72,8 +73,9 @@ export function defineRecordQueries<Table extends RecordTable>(table: Table) {
             const [row] = await getQueries(orm).count.execute({ familyId })
             return row?.rowCount ?? 0
         },
-        async upsertRow(orm: Orm, row: Row) {
-            await getQueries(orm).upsert.execute(row)
+        /** Inserts or replaces the row, as the family's next revision. */
+        async saveRow(orm: Orm, row: Omit<Row, 'revision'>) {
+            await getQueries(orm).save.execute(row)
         },
     }
 }

@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from '@hono/zod-openapi'
-import { advanceRevision } from '../changes/revisions.ts'
 import type { Orm } from '../database/database.ts'
 import type { Dependencies } from '../dependencies.ts'
 import { lockFamily } from '../families/access.ts'
@@ -35,8 +34,7 @@ async function storeSkillTick(
     if (stored && input.at <= stored.at) return toSkillTick(stored)
     if (!stored) await enforceSkillTickLimit(orm, familyId)
 
-    const revision = await advanceRevision(orm, familyId)
-    await skillTickQueries.upsertRow(orm, { ...input, familyId, revision })
+    await skillTickQueries.saveRow(orm, { ...input, familyId })
     return input
 }
 
@@ -45,9 +43,10 @@ export function registerSkillTickHandlers(
     { database }: Dependencies,
 ) {
     app.openapi(putSkillTickRoute, async (c) => {
+        const credentials = c.get('credentials')
         requireMatchingId(c.req.valid('param'), c.req.valid('json'))
-        const tick = await database.runTransaction((orm) =>
-            storeSkillTick(orm, c.get('credentials'), c.req.valid('json')),
+        const tick = await database.writeFamily(credentials.familyId, (orm) =>
+            storeSkillTick(orm, credentials, c.req.valid('json')),
         )
         return c.json(tick, 200)
     })

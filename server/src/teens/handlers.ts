@@ -1,5 +1,4 @@
 import type { OpenAPIHono } from '@hono/zod-openapi'
-import { advanceRevision } from '../changes/revisions.ts'
 import type { Orm } from '../database/database.ts'
 import type { Dependencies } from '../dependencies.ts'
 import { lockFamily } from '../families/access.ts'
@@ -36,10 +35,9 @@ async function storeTeen(orm: Orm, credentials: Credentials, input: TeenInput) {
     if (stored && input.updatedAt <= stored.updatedAt) return toTeen(stored)
     enforceTeenLimit(familyRows, input)
 
-    const revision = await advanceRevision(orm, familyId)
-    const row = { ...input, familyId, revision }
-    await teenQueries.upsertRow(orm, row)
-    return toTeen(row)
+    const teen = { ...input, familyId }
+    await teenQueries.saveRow(orm, teen)
+    return teen
 }
 
 export function registerTeenHandlers(
@@ -47,16 +45,18 @@ export function registerTeenHandlers(
     { database }: Dependencies,
 ) {
     app.openapi(postTeenRoute, async (c) => {
-        const teen = await database.runTransaction((orm) =>
-            storeTeen(orm, c.get('credentials'), c.req.valid('json')),
+        const credentials = c.get('credentials')
+        const teen = await database.writeFamily(credentials.familyId, (orm) =>
+            storeTeen(orm, credentials, c.req.valid('json')),
         )
         return c.json(teen, 200)
     })
 
     app.openapi(putTeenRoute, async (c) => {
+        const credentials = c.get('credentials')
         requireMatchingId(c.req.valid('param'), c.req.valid('json'))
-        const teen = await database.runTransaction((orm) =>
-            storeTeen(orm, c.get('credentials'), c.req.valid('json')),
+        const teen = await database.writeFamily(credentials.familyId, (orm) =>
+            storeTeen(orm, credentials, c.req.valid('json')),
         )
         return c.json(teen, 200)
     })
