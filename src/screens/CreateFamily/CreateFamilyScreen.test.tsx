@@ -85,11 +85,11 @@ describe('Create family', () => {
 
 describe('Create family offline', () => {
     async function createOfflineFamily() {
-        const app = await renderApp({ isOffline: true })
-        await submitFamily(app.user)
-        await pressButtons(app.user, 'Back')
-        await openTab(app.user, 'Family')
-        return app
+        const view = await renderApp({ isOffline: true })
+        await submitFamily(view.user)
+        await pressButtons(view.user, 'Back')
+        await openTab(view.user, 'Family')
+        return view
     }
 
     it('says that the code is still to come', async () => {

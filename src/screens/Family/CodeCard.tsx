@@ -50,6 +50,10 @@ export function CodeCard() {
                         icon="share-variant"
                         label="Share"
                         accessibilityLabel="Share code"
+                        style={[
+                            styles.shareButton,
+                            { borderColor: colors.primary },
+                        ]}
                         onPress={() => {
                             shareCode(code)
                         }}
@@ -74,6 +78,8 @@ export function CodeCard() {
 const styles = StyleSheet.create({
     card: { gap: 4, paddingTop: 14 },
     text: { textAlign: 'center' },
+    // As high as the outlined button beside it.
+    shareButton: { borderWidth: 1 },
     code: {
         fontSize: 38,
         letterSpacing: LETTER_SPACING,

@@ -246,8 +246,8 @@ describe('members', () => {
 
 describe('the join notice', () => {
     async function letNinaJoin() {
-        const app = await renderAppWithOtherPhone()
-        await app.changeOnOtherPhone(async ({ actions }) => {
+        const view = await renderAppWithOtherPhone()
+        await view.changeOnOtherPhone(async ({ actions }) => {
             await actions.leaveFamily()
             await actions.joinFamily({
                 code: 'KTRMWD',
@@ -255,7 +255,7 @@ describe('the join notice', () => {
                 role: 'adult',
             })
         })
-        return app
+        return view
     }
 
     it('names the new member on Home', async () => {

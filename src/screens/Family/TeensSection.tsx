@@ -60,13 +60,15 @@ function TeenRow({ teen }: TeenRowProps) {
     const hours = total.isRequired
         ? `${total.hoursText} of ${total.goalHoursText}`
         : total.hoursText
+    // A narrow row wraps before the hours, not inside them.
+    const unbreakableHours = `${hours} hours`.replaceAll(' ', '\u00a0')
 
     return (
         <>
             <PersonRow
                 kind="teens"
                 person={teen}
-                description={`${log.goal.name} · ${hours} hours`}
+                description={`${log.goal.name} · ${unbreakableHours}`}
                 onPress={() => {
                     setIsDialogOpen(true)
                 }}

@@ -12,9 +12,9 @@ const PERMIT_LABEL = 'Permit issued (optional)'
 
 async function openGoal(teen = {}, drives = []) {
     const seed = buildPhoneSeed({ teens: [{ ...SAM, ...teen }], drives })
-    const app = await renderApp({ seed })
-    await pressButtons(app.user, 'Menu', 'Goal')
-    return { ...app, getSynced: () => app.server.getSnapshot(FAMILY_ID) }
+    const view = await renderApp({ seed })
+    await pressButtons(view.user, 'Menu', 'Goal')
+    return { ...view, getSynced: () => view.server.getSnapshot(FAMILY_ID) }
 }
 
 describe('the list of states', () => {
@@ -30,6 +30,15 @@ describe('the list of states', () => {
         await fillField(user, 'Search states', 'new ')
 
         expect(screen.getAllByRole('radio')).toHaveLength(4)
+    })
+
+    it('shows every state again when the search is cleared', async () => {
+        const { user } = await openGoal(NO_GOAL)
+        await selectState(user, 'Ohio')
+
+        await pressButtons(user, 'Clear search')
+
+        expect(screen.getAllByRole('radio')).toHaveLength(51)
     })
 
     it('offers a custom goal when no state matches', async () => {
@@ -65,7 +74,7 @@ describe('the selected state', () => {
 
         for (const text of [
             'The night and bad-weather hours are part of the 65.',
-            'Form: DL-180C Parent or Guardian Certification Form',
+            'Paperwork: DL-180C Parent or Guardian Certification Form',
             'Source: Insurance Institute for Highway Safety',
             'Rules change. Confirm them with your state licensing office.',
         ]) {

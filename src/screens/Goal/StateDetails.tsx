@@ -27,7 +27,7 @@ export function StateDetails({ rule }: StateDetailsProps) {
                     {rule.note !== '' && <AppText>{rule.note}</AppText>}
                     {rule.formName !== null && (
                         <AppText variant="bodySmall" tone="muted">
-                            Form: {rule.formName}
+                            Paperwork: {rule.formName}
                         </AppText>
                     )}
                     <AppText variant="bodySmall" tone="muted">

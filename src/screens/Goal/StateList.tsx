@@ -1,3 +1,4 @@
+import { View } from 'react-native'
 import { Icon } from 'react-native-paper'
 
 import { EmptyState } from '../../components/EmptyState'
@@ -18,12 +19,15 @@ export function StateList({ query, selectedCode, onSelect }: StateListProps) {
     const { colors } = useAppTheme()
     const rules = searchStateRules(query)
     if (rules.length === 0) {
+        // The View keeps it from growing and pushing Custom goal under the keyboard.
         return (
-            <EmptyState
-                icon="map-search-outline"
-                title="No state matches"
-                description="Check the spelling. Outside the US, set a custom goal."
-            />
+            <View>
+                <EmptyState
+                    icon="map-search-outline"
+                    title="No state matches"
+                    description="Check the spelling. Outside the US, set a custom goal."
+                />
+            </View>
         )
     }
 

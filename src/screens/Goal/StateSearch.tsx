@@ -34,8 +34,8 @@ export function StateSearch({
             onIconPress={() => {
                 onChangeQuery('')
             }}
-            // Without `right`, screen readers reach the invisible clear button of an empty field.
-            right={() => null}
+            // `right` removes the clear button, which Paper otherwise only makes transparent.
+            right={query === '' ? () => null : undefined}
             style={{ backgroundColor: colors.bar }}
             inputStyle={{ color: colors.onSurface }}
         />

@@ -24,13 +24,13 @@ async function submitJoin({
     role = /^Adult/,
     ...options
 } = {}) {
-    const app = await renderApp({ serverSeed, ...options })
-    await pressButtons(app.user, 'Join with code')
-    await fillField(app.user, 'Family code', code)
-    await fillField(app.user, 'Your name', name)
-    await app.user.press(screen.getByRole('radio', { name: role }))
-    await pressButtons(app.user, 'Join')
-    return app
+    const view = await renderApp({ serverSeed, ...options })
+    await pressButtons(view.user, 'Join with code')
+    await fillField(view.user, 'Family code', code)
+    await fillField(view.user, 'Your name', name)
+    await view.user.press(screen.getByRole('radio', { name: role }))
+    await pressButtons(view.user, 'Join')
+    return view
 }
 
 function listServerMembers(server) {

@@ -1,4 +1,4 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg'
+import Svg, { Circle, Path } from 'react-native-svg'
 
 const WIDTH = 390
 const HEIGHT = 330
@@ -32,10 +32,10 @@ export function SunsetRoad({ width, maxHeight }: SunsetRoadProps) {
             height={visibleHeight * scale}
             viewBox={[0, top, WIDTH, visibleHeight].join(' ')}
         >
-            <Rect width={WIDTH} height={HEIGHT} fill="#201d8a" />
-            <Rect y={95} width={WIDTH} height={100} fill="#3a38a0" />
-            <Rect y={150} width={WIDTH} height={100} fill="#6a6bd4" />
-            <Rect y={192} width={WIDTH} height={100} fill="#ffddb0" />
+            <Path d="M0 0H390V330H0Z" fill="#201d8a" />
+            <Path d="M0 95H390V330H0Z" fill="#3a38a0" />
+            <Path d="M0 150H390V330H0Z" fill="#6a6bd4" />
+            <Path d="M0 192H390V330H0Z" fill="#ffddb0" />
             {STARS.map(([x, y]) => (
                 <Circle key={x} cx={x} cy={y} r={1.8} fill="#ffffff" />
             ))}
