@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { LUIS, SAM } from '../../../dev/demoFamily'
 import { buildDrive } from '../../../test/builders'
+import { setAppStatus } from '../../../test/fakes/fakeAppState'
 import { pickDateTime } from '../../../test/fakes/fakeComponents'
 import { advanceTime } from '../../../test/renderApp'
 import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
@@ -12,10 +13,10 @@ const getButton = (name) => screen.getByRole('button', { name })
 const getTimer = () => screen.getByRole('timer')
 const parseTime = (time) => new Date(`2027-01-10T${time}-05:00`)
 
-/** Changes the clock as a locked phone does, then lets the timer tick once. */
-async function setClock(time) {
-    jest.setSystemTime(parseTime(time).getTime() - 1000)
-    await advanceTime(1000)
+async function lockPhoneUntil(time) {
+    await setAppStatus('background')
+    jest.setSystemTime(parseTime(time))
+    await setAppStatus('active')
 }
 
 /** Opens Active drive at `nowTime` on a drive that started at `startTime`. */
@@ -40,7 +41,7 @@ describe('the timer', () => {
         })
         await user.press(getButton('Start drive'))
 
-        await setClock('14:05')
+        await lockPhoneUntil('14:05:00.500')
 
         expect(getTimer()).toHaveTextContent('5:00')
         expect(
@@ -53,7 +54,7 @@ describe('the timer', () => {
             now: parseTime('09:00'),
         })
         await user.press(getButton('Start drive'))
-        await setClock('11:00')
+        await lockPhoneUntil('11:00')
 
         await restartApp(parseTime('13:10:00.500'))
         await user.press(getButton('Sam is driving. Open the timer'))
@@ -303,7 +304,7 @@ describe('a break', () => {
     async function pauseAfter20Minutes() {
         const app = await openTimer('14:00', '14:20')
         await app.user.press(getButton('Pause'))
-        await setClock('14:35')
+        await lockPhoneUntil('14:35')
         return app
     }
 
@@ -323,7 +324,7 @@ describe('a break', () => {
         const { user } = await pauseAfter20Minutes()
 
         await user.press(getButton('Resume'))
-        await setClock('14:40:30')
+        await lockPhoneUntil('14:40:30')
 
         expect(getTimer()).toHaveAccessibleName('25 minutes')
     })
@@ -339,7 +340,7 @@ describe('a break', () => {
     it('logs two drives and states their sum', async () => {
         const { user, listSyncedDrives } = await pauseAfter20Minutes()
         await user.press(getButton('Resume'))
-        await setClock('15:00:30')
+        await lockPhoneUntil('15:00:30')
 
         await user.press(getButton('End drive'))
 

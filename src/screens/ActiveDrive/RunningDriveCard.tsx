@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native'
 
-import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { DayNightBar } from '../../components/DayNightBar'
 import { InfoNote } from '../../components/InfoNote'
@@ -9,10 +8,7 @@ import {
     describeCapStatus,
     describeCountedNightStart,
 } from '../../domain/activeDriveNotes'
-import {
-    formatSunEvent,
-    splitTripDayAndNight,
-} from '../../domain/dayNightSplit'
+import { splitTripDayAndNight } from '../../domain/dayNightSplit'
 import { isOverdue } from '../../domain/drive'
 import { formatDuration } from '../../domain/formatDuration'
 import { describePositionSource } from '../../domain/position'
@@ -45,8 +41,8 @@ export function RunningDriveCard({ drive }: RunningDriveCardProps) {
         )
     }
 
-    const { segments, dayMinutes, nightMinutes, sunEvent } =
-        splitTripDayAndNight(earlierDrives, drive, now)
+    const split = splitTripDayAndNight(earlierDrives, drive, now)
+    const { dayMinutes, nightMinutes } = split
     const log = teen && getCountedLog(teen, drives)
     const nightNote =
         log && describeCountedNightStart(log, drive, now, phoneTimeZone)
@@ -54,25 +50,18 @@ export function RunningDriveCard({ drive }: RunningDriveCardProps) {
 
     return (
         <Card style={styles.card}>
-            <DayNightBar segments={segments}>
-                <AppText
-                    variant="bodySmall"
-                    tone={dayMinutes > 0 ? 'day' : 'muted'}
-                >
-                    {formatDuration(dayMinutes)} day
-                </AppText>
-                {sunEvent && (
-                    <AppText variant="bodySmall" tone="muted">
-                        {formatSunEvent(sunEvent, drive.timeZone)}
-                    </AppText>
-                )}
-                <AppText
-                    variant="bodySmall"
-                    tone={nightMinutes > 0 ? 'night' : 'muted'}
-                >
-                    {formatDuration(nightMinutes)} night
-                </AppText>
-            </DayNightBar>
+            <DayNightBar
+                split={split}
+                timeZone={drive.timeZone}
+                leftCaption={{
+                    text: `${formatDuration(dayMinutes)} day`,
+                    tone: dayMinutes > 0 ? 'day' : 'muted',
+                }}
+                rightCaption={{
+                    text: `${formatDuration(nightMinutes)} night`,
+                    tone: nightMinutes > 0 ? 'night' : 'muted',
+                }}
+            />
             {nightNote ? (
                 <InfoNote icon="weather-night" text={nightNote} />
             ) : null}

@@ -1,19 +1,23 @@
 import { useState } from 'react'
 
 import { AppButton } from '../../components/AppButton'
+import { ButtonRow } from '../../components/ButtonRow'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useActions } from '../../context/StoreProvider'
 import { toDriveFormValues, type DriveFormValues } from '../../domain/driveForm'
 import { getDriveTimes } from '../../domain/driveTimes'
 import { formatWeekdayDate } from '../../domain/formatDate'
 import { formatDuration } from '../../domain/formatDuration'
+import { findOverlappingDrive } from '../../domain/overlap'
 import type { Drive } from '../../domain/records'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useGoBack } from '../../hooks/useGoBack'
-import { useOwnMember } from '../../store/hooks'
+import { useOccupyingDrives, useOwnMember } from '../../store/hooks'
 import { DriveFormLayout } from './DriveFormLayout'
 import { useDriveForm } from './useDriveForm'
 import { useDriveSaving } from './useDriveSaving'
+
+const EMPTY_TIMES = { startTime: '', endTime: '' }
 
 interface AddDriveFormProps {
     initialTeenId: string
@@ -28,7 +32,11 @@ export function AddDriveForm({ initialTeenId }: AddDriveFormProps) {
             ownMember?.role === 'adult' ? ownMember.id : '',
         ),
     )
-    const [presets, setPresets] = useState<Partial<DriveFormValues>>({})
+    const drives = useOccupyingDrives(initialTeenId)
+    // The form would open with an error if its suggested times overlapped the latest drive.
+    const [presets, setPresets] = useState<Partial<DriveFormValues>>(() =>
+        findOverlappingDrive(draft, drives, new Date()) ? EMPTY_TIMES : {},
+    )
 
     return (
         <DraftForm
@@ -45,7 +53,7 @@ export function AddDriveForm({ initialTeenId }: AddDriveFormProps) {
             onAddAnother={(savedDrive) => {
                 // Rows of a paper log are close in date, but their times have nothing in common.
                 const { date } = toDriveFormValues(savedDrive)
-                setPresets({ date, startTime: '', endTime: '' })
+                setPresets({ date, ...EMPTY_TIMES })
                 setDraft(
                     createDriveDraft(
                         savedDrive.teenId,
@@ -77,40 +85,48 @@ function DraftForm({
     const { discardDialog, allowLeaving } = useDiscardGuard(form.hasChanges)
     const [isClosing, setIsClosing] = useState(false)
 
-    const confirmSaved = (drive: Drive) => {
-        const date = formatWeekdayDate(getDriveTimes(drive).date)
-        showSnackbar(`Added ${formatDuration(drive.minutes)} on ${date}`)
+    const saveAndContinue = (onSaved: (drive: Drive) => void) => {
+        saveDrive((drive) => {
+            const date = formatWeekdayDate(getDriveTimes(drive).date)
+            showSnackbar(`Added ${formatDuration(drive.minutes)} on ${date}`)
+            onSaved(drive)
+        })
     }
+
+    const closeForm = () => {
+        setIsClosing(true)
+        allowLeaving()
+        goBack()
+    }
+
+    const buttons = (
+        <ButtonRow>
+            <AppButton
+                compact
+                size="large"
+                mode="contained-tonal"
+                label="Save and add another"
+                onPress={() => {
+                    saveAndContinue(onAddAnother)
+                }}
+            />
+            <AppButton
+                size="large"
+                label="Save"
+                onPress={() => {
+                    saveAndContinue(closeForm)
+                }}
+            />
+        </ButtonRow>
+    )
 
     return (
         <DriveFormLayout
             title="Add drive"
             form={form}
             isClosing={isClosing}
-            // The suggested times may overlap the drive that just ended, through no fault of the user.
-            hasErrorsHidden={!form.hasChanges && !form.hasTriedSave}
+            buttons={buttons}
             onTeenChange={onTeenChange}
-            onSave={() => {
-                saveDrive((drive) => {
-                    setIsClosing(true)
-                    confirmSaved(drive)
-                    allowLeaving()
-                    goBack()
-                })
-            }}
-            details={
-                <AppButton
-                    mode="outlined"
-                    icon="plus"
-                    label="Save and add another"
-                    onPress={() => {
-                        saveDrive((drive) => {
-                            confirmSaved(drive)
-                            onAddAnother(drive)
-                        })
-                    }}
-                />
-            }
         >
             {longDriveDialog}
             {discardDialog}

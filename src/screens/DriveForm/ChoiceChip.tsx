@@ -11,12 +11,12 @@ const CHIP_HEIGHT = 38
 const CHIP_HIT_SLOP = (MIN_TARGET_SIZE - CHIP_HEIGHT) / 2
 
 interface ChoiceChipProps {
-    role: 'radio' | 'checkbox' | 'button'
+    role: 'radio' | 'checkbox'
     label: string
     /** Replaced by a check mark while the chip is selected. */
     icon?: IconName
     tone?: Tone
-    isSelected?: boolean
+    isSelected: boolean
     onPress: () => void
 }
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { AppButton } from '../../components/AppButton'
 import { AppHeader } from '../../components/AppHeader'
 import { FieldError } from '../../components/FieldError'
 import { ScreenLayout } from '../../components/ScreenLayout'
@@ -19,16 +18,14 @@ interface DriveFormLayoutProps {
     form: DriveForm
     /** True makes the screen ignore touches, such as the second of a double tap. */
     isClosing: boolean
-    hasErrorsHidden?: boolean
     earlierMinutes?: number
     headerAction?: ReactNode
     /** Shown above the summary. */
     notice?: ReactNode
     /** Shown under the fields. */
-    details: ReactNode
-    saveLabel?: string
+    details?: ReactNode
+    buttons: ReactNode
     onTeenChange: (teenId: string) => void
-    onSave: () => void
     /** Dialogs. */
     children: ReactNode
 }
@@ -46,18 +43,15 @@ export function DriveFormLayout({
     title,
     form,
     isClosing,
-    hasErrorsHidden = false,
     earlierMinutes = 0,
     headerAction,
     notice,
     details,
-    saveLabel = 'Save',
+    buttons,
     onTeenChange,
-    onSave,
     children,
 }: DriveFormLayoutProps) {
-    const { values, changeValues } = form
-    const errors = hasErrorsHidden ? {} : form.errors
+    const { values, errors, changeValues } = form
 
     const header = (
         <AppHeader
@@ -72,7 +66,7 @@ export function DriveFormLayout({
             <FieldError
                 message={form.hasTriedSave ? describeBlockedSave(errors) : null}
             />
-            <AppButton size="large" label={saveLabel} onPress={onSave} />
+            {buttons}
         </>
     )
 
@@ -80,11 +74,8 @@ export function DriveFormLayout({
         <View style={[styles.screen, isClosing && styles.closing]}>
             <ScreenLayout header={header} footer={footer}>
                 {notice}
-                <DriveSummary
-                    drive={form.result.preview}
-                    earlierMinutes={earlierMinutes}
-                />
-                <DriveTimeFields form={form} errors={errors} />
+                <DriveSummary form={form} earlierMinutes={earlierMinutes} />
+                <DriveTimeFields form={form} />
                 <TeenChips selectedId={values.teenId} onChange={onTeenChange} />
                 <SupervisorChips
                     selectedId={values.supervisorId}

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { DayNightBar } from '../../components/DayNightBar'
 import { InfoNote } from '../../components/InfoNote'
-import { formatSunEvent, splitDayAndNight } from '../../domain/dayNightSplit'
+import { splitDayAndNight } from '../../domain/dayNightSplit'
 import { countDraftDrive } from '../../domain/draftDrive'
 import { getDriveTimes } from '../../domain/driveTimes'
 import { formatTime } from '../../domain/formatDate'
@@ -15,15 +15,17 @@ import type { Drive } from '../../domain/records'
 import { useDrives, useTeen } from '../../store/hooks'
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
 import { useToneColors } from '../../theme/theme'
+import type { DriveForm } from './useDriveForm'
 
 interface DriveSummaryProps {
-    /** Null while the times are unusable. */
-    drive: Drive | null
+    form: DriveForm
     earlierMinutes: number
 }
 
 /** The minutes and night minutes that Save will store, and how they came about. */
-export function DriveSummary({ drive, earlierMinutes }: DriveSummaryProps) {
+export function DriveSummary({ form, earlierMinutes }: DriveSummaryProps) {
+    const { preview: drive, overlappingDrive } = form.result
+    const { timeZone } = form.input.drive
     if (!drive) {
         return (
             <Card style={styles.card}>
@@ -35,39 +37,45 @@ export function DriveSummary({ drive, earlierMinutes }: DriveSummaryProps) {
                 >
                     – min
                 </AppText>
-                <DayNightBar segments={[]}>
-                    <Caption text="Set the start and end to see the minutes." />
-                </DayNightBar>
+                <DayNightBar
+                    split={null}
+                    timeZone={timeZone}
+                    leftCaption={{
+                        text: 'Set the start and end to see the minutes.',
+                    }}
+                />
             </Card>
         )
     }
 
     const { startMs, endMs } = getDriveTimes(drive)
-    const { segments, sunEvent } = splitDayAndNight(drive, new Date(endMs))
     return (
         <Card style={styles.card}>
             <DriveMinutes drive={drive} />
-            <DayNightBar segments={segments}>
-                <Caption text={formatTime(startMs, drive.timeZone)} />
-                {sunEvent && (
-                    <Caption text={formatSunEvent(sunEvent, drive.timeZone)} />
-                )}
-                <Caption text={formatTime(endMs, drive.timeZone)} />
-            </DayNightBar>
-            <DriveNotes drive={drive} earlierMinutes={earlierMinutes} />
+            <DayNightBar
+                split={splitDayAndNight(drive, new Date(endMs))}
+                timeZone={timeZone}
+                leftCaption={{ text: formatTime(startMs, timeZone) }}
+                rightCaption={{ text: formatTime(endMs, timeZone) }}
+            />
+            {earlierMinutes > 0 && (
+                <InfoNote
+                    icon="coffee-outline"
+                    tone="default"
+                    text={`${formatDuration(earlierMinutes)} before the break is logged separately, for ${formatDuration(earlierMinutes + drive.minutes)} in all.`}
+                />
+            )}
+            {/* An overlapping drive cannot be saved, so its counted time is not shown. */}
+            {!overlappingDrive && <CountedTimeNote drive={drive} />}
+            <InfoNote
+                icon={
+                    drive.positionSource === 'none'
+                        ? 'map-marker-off-outline'
+                        : 'map-marker-outline'
+                }
+                text={describePositionSource(drive.positionSource)}
+            />
         </Card>
-    )
-}
-
-interface CaptionProps {
-    text: string
-}
-
-function Caption({ text }: CaptionProps) {
-    return (
-        <AppText variant="bodySmall" tone="muted">
-            {text}
-        </AppText>
     )
 }
 
@@ -105,38 +113,15 @@ function DriveMinutes({ drive: { minutes, nightMinutes } }: DriveMinutesProps) {
     )
 }
 
-interface DriveNotesProps {
+interface CountedTimeNoteProps {
     drive: Drive
-    earlierMinutes: number
 }
 
-function DriveNotes({ drive, earlierMinutes }: DriveNotesProps) {
+function CountedTimeNote({ drive }: CountedTimeNoteProps) {
     const teen = useTeen(drive.teenId)
     const drives = useDrives(drive.teenId)
-    const countedNote = teen && countDraftDrive(teen, drives, drive).note
-
-    return (
-        <>
-            {earlierMinutes > 0 && (
-                <InfoNote
-                    icon="coffee-outline"
-                    tone="default"
-                    text={`${formatDuration(earlierMinutes)} before the break is logged separately, for ${formatDuration(earlierMinutes + drive.minutes)} in all.`}
-                />
-            )}
-            {countedNote ? (
-                <InfoNote tone="default" text={countedNote} />
-            ) : null}
-            <InfoNote
-                icon={
-                    drive.positionSource === 'none'
-                        ? 'map-marker-off-outline'
-                        : 'map-marker-outline'
-                }
-                text={describePositionSource(drive.positionSource)}
-            />
-        </>
-    )
+    const note = teen && countDraftDrive(teen, drives, drive).note
+    return note ? <InfoNote tone="default" text={note} /> : null
 }
 
 const styles = StyleSheet.create({

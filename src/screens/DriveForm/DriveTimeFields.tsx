@@ -4,7 +4,6 @@ import { AppText } from '../../components/AppText'
 import { DateTimeField } from '../../components/DateTimeField'
 import { FieldError } from '../../components/FieldError'
 import { InfoNote } from '../../components/InfoNote'
-import type { DriveFormErrors } from '../../domain/driveForm'
 import {
     formatLocalTime,
     formatTimeRange,
@@ -21,11 +20,10 @@ const TIME_FIELD_MIN_WIDTH = 130
 
 interface DriveTimeFieldsProps {
     form: DriveForm
-    errors: DriveFormErrors
 }
 
-export function DriveTimeFields({ form, errors }: DriveTimeFieldsProps) {
-    const { values, input, result, changeValues } = form
+export function DriveTimeFields({ form }: DriveTimeFieldsProps) {
+    const { values, errors, input, result, changeValues } = form
     const phoneTimeZone = usePhoneTimeZone()
     const { start, timeZone } = result.preview ?? input.drive
     const zoneLabel = formatZoneLabel(start, timeZone, phoneTimeZone)

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useState } from 'react'
 
+import { AppButton } from '../../components/AppButton'
 import { HeaderAction } from '../../components/HeaderAction'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import type { Drive } from '../../domain/records'
@@ -81,13 +82,18 @@ export function StoredDriveForm({
             details={
                 !isDeleted && <DriveHistory drive={drive} isReview={isReview} />
             }
-            saveLabel={isDeleted ? 'Restore and save' : 'Save'}
             onTeenChange={(teenId) => {
                 form.changeValues({ teenId })
             }}
-            onSave={() => {
-                saveDrive(finishSave)
-            }}
+            buttons={
+                <AppButton
+                    size="large"
+                    label={isDeleted ? 'Restore and save' : 'Save'}
+                    onPress={() => {
+                        saveDrive(finishSave)
+                    }}
+                />
+            }
         >
             {longDriveDialog}
             {deleteDialog}

@@ -2,6 +2,7 @@ import { useState } from 'react'
 
 import { AddSupervisorDialog } from '../../components/AddSupervisorDialog'
 import { FieldError } from '../../components/FieldError'
+import { InfoNote } from '../../components/InfoNote'
 import { Section } from '../../components/Section'
 import { useMembers } from '../../store/hooks'
 import { ChipGroup, ChoiceChip } from './ChoiceChip'
@@ -28,7 +29,15 @@ export function SupervisorChips({
     )
 
     return (
-        <Section title="Supervisor">
+        <Section
+            title="Supervisor"
+            action={{
+                label: 'Add supervisor',
+                onPress: () => {
+                    setIsDialogOpen(true)
+                },
+            }}
+        >
             <ChipGroup>
                 {adults.map(({ id, name, active }) => (
                     <ChoiceChip
@@ -41,15 +50,10 @@ export function SupervisorChips({
                         }}
                     />
                 ))}
-                <ChoiceChip
-                    role="button"
-                    icon="plus"
-                    label="Add supervisor"
-                    onPress={() => {
-                        setIsDialogOpen(true)
-                    }}
-                />
             </ChipGroup>
+            {adults.length === 0 && !error && (
+                <InfoNote text="Add the adult who rode along." />
+            )}
             <FieldError message={error} />
             {isDialogOpen && (
                 <AddSupervisorDialog

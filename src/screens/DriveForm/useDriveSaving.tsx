@@ -1,5 +1,5 @@
-import { Keyboard } from 'react-native'
 import { useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useActions } from '../../context/StoreProvider'

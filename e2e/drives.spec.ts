@@ -1,0 +1,163 @@
+import type { Page } from '@playwright/test'
+
+import { MS_PER_MINUTE } from '../src/domain/localDate'
+import { expect, test, type OpenPhone } from './fixtures'
+import {
+    chooseState,
+    createFamily,
+    joinFamily,
+    openTab,
+    pressButton,
+} from './flows'
+
+const SYNC_LIMIT = { timeout: 10_000 }
+
+async function openFamilyPhones(openPhone: OpenPhone) {
+    const [danaPhone, luisPhone] = await Promise.all([openPhone(), openPhone()])
+    await joinFamily(luisPhone, await createFamily(danaPhone))
+    return { danaPhone, luisPhone }
+}
+
+/** Timed drives start in the past, because the server's clock cannot be moved. */
+async function setClockMinutesAgo(page: Page, minutes: number) {
+    await page.clock.setSystemTime(Date.now() - minutes * MS_PER_MINUTE)
+}
+
+async function startDriveMinutesAgo(page: Page, minutes: number) {
+    await setClockMinutesAgo(page, minutes)
+    await pressButton(page, 'Start drive')
+    await expect(page.getByRole('timer')).toBeVisible()
+}
+
+/** Adds the 30 minutes that the form suggests. */
+async function addDrive(page: Page) {
+    await pressButton(page, 'Add drive')
+    await pressButton(page, 'Save')
+}
+
+function getDriveRow(page: Page, minutes = 30) {
+    return page.getByRole('button', {
+        name: new RegExp(`^(Today|Yesterday), .*, ${minutes} minutes(,|$)`),
+    })
+}
+
+test('acceptance check 4: ending a 30-minute drive adds 0.5 h on the other phone', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await startDriveMinutesAgo(danaPhone, 30.2)
+    await setClockMinutesAgo(danaPhone, 0)
+
+    await pressButton(danaPhone, 'End drive')
+
+    await expect(
+        luisPhone.getByRole('button', { name: /0\.5 of 65 hours/ }),
+    ).toBeVisible(SYNC_LIMIT)
+})
+
+test('acceptance check 8: a drive added offline reaches the other phone after reconnecting', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await danaPhone.context().setOffline(true)
+    await addDrive(danaPhone)
+    await expect(getDriveRow(danaPhone)).toContainText('Not synced')
+
+    await danaPhone.context().setOffline(false)
+
+    await expect(getDriveRow(danaPhone)).not.toContainText(
+        'Not synced',
+        SYNC_LIMIT,
+    )
+    await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
+})
+
+test('a running drive replaces Start on the other phone', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+
+    await pressButton(danaPhone, 'Start drive')
+
+    await expect(luisPhone.getByText('Drive in progress by Dana')).toBeVisible(
+        SYNC_LIMIT,
+    )
+    await expect(
+        luisPhone.getByRole('button', { name: 'Start drive' }),
+    ).toBeHidden()
+})
+
+test('the other phone can end a running drive', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await startDriveMinutesAgo(danaPhone, 30.2)
+    await pressButton(luisPhone, /^Drive in progress by Dana/)
+
+    await pressButton(luisPhone, 'End drive')
+
+    await expect(danaPhone.getByText('Luis ended this drive')).toBeVisible(
+        SYNC_LIMIT,
+    )
+})
+
+test('a trip with a break reaches the other phone as two drives', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await startDriveMinutesAgo(danaPhone, 60.4)
+    await setClockMinutesAgo(danaPhone, 40.2)
+    await pressButton(danaPhone, 'Pause')
+    await setClockMinutesAgo(danaPhone, 25.2)
+    await pressButton(danaPhone, 'Resume')
+    await setClockMinutesAgo(danaPhone, 0)
+
+    await pressButton(danaPhone, 'End drive')
+
+    await expect(getDriveRow(luisPhone, 20)).toBeVisible(SYNC_LIMIT)
+    await expect(getDriveRow(luisPhone, 25)).toBeVisible(SYNC_LIMIT)
+})
+
+test('Delete and Undo both reach the other phone', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await addDrive(danaPhone)
+    await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
+    await getDriveRow(danaPhone).click()
+    await pressButton(danaPhone, 'Delete drive')
+
+    await pressButton(danaPhone, 'Delete')
+    await expect(getDriveRow(luisPhone)).toBeHidden(SYNC_LIMIT)
+
+    await pressButton(danaPhone, 'Undo')
+    await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
+})
+
+test('a moved drive is in the other teen’s log on the other phone', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await addDrive(danaPhone)
+    await openTab(luisPhone, 'Family')
+    await pressButton(luisPhone, 'Add teen')
+    await luisPhone.getByRole('textbox').fill('Tess')
+    await pressButton(luisPhone, 'Add')
+    await chooseState(luisPhone, 'Ohio')
+    await expect(
+        luisPhone.getByRole('button', { name: 'Tess, switch teen' }),
+    ).toBeVisible()
+
+    await getDriveRow(danaPhone).click()
+    await danaPhone.getByRole('radio', { name: 'Tess' }).click()
+    await pressButton(danaPhone, 'Save')
+
+    await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
+})
+
+test('the timer survives a reload', async ({ openPhone }) => {
+    const phone = await openPhone()
+    await createFamily(phone)
+    await startDriveMinutesAgo(phone, 5.1)
+    await setClockMinutesAgo(phone, 0)
+
+    await phone.reload()
+
+    await expect(phone.getByRole('timer')).toHaveText(/^5:\d\d$/)
+})
