@@ -1,10 +1,10 @@
 import { expect, test } from '@playwright/test'
-import { execFileSync } from 'node:child_process'
 import { addDays } from '../src/domain/localDate'
 import { getCountedLog } from '../src/domain/totals'
 import { buildLogHtml } from '../src/pdf/logHtml'
 import { buildDrive, buildMember, buildTeen } from '../test/builders'
 import { executablePath } from './chromium'
+import { printPdf, runPoppler } from './printPdf'
 
 test.use({ launchOptions: { executablePath } })
 
@@ -28,19 +28,8 @@ function buildDailyDrives(driveCount, overrides = {}) {
     )
 }
 
-function runPoppler(command, pdfPath) {
-    const parameters =
-        command === 'pdftotext' ? ['-layout', pdfPath, '-'] : [pdfPath]
-    return execFileSync(command, parameters, { encoding: 'utf8' })
-}
-
-/** Prints the log and returns the PDF's path, its text with single spaces, and that text by page. */
-async function printLog(page, options) {
-    const path = test.info().outputPath('log.pdf')
-    await page.setContent(buildHtml(options))
-    await page.pdf({ path, preferCSSPageSize: true })
-    const text = runPoppler('pdftotext', path).replace(/ +/g, ' ')
-    return { path, text, pages: text.split('\f').slice(0, -1) }
+function printLog(page, options) {
+    return printPdf(page, buildHtml(options))
 }
 
 test('prints each drive with all of its columns, oldest first', async ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { swipeLeft } from '../../e2e/swipeLeft'
 import { buildDrive, buildMember } from '../../test/builders'
 import { buildDemoSeed, buildPhoneSeed, DANA, LUIS, SAM } from '../demoFamily'
 import { captureScenario, LONG_NAME, NOW } from './captureScenario'
@@ -111,11 +112,8 @@ captureScenario(
 )
 
 captureScenario('log-swiped', { path, seed }, async (page) => {
-    await page.getByRole('button', { name: /^Yesterday, 10:05 –/ }).hover()
-    await page.mouse.down()
-    await page.mouse.move(20, 340, { steps: 10 })
-    await page.mouse.up()
-    await page.getByRole('button', { name: 'Delete' }).waitFor()
+    await swipeLeft(page.getByRole('button', { name: /^Yesterday, 10:05 –/ }))
+    await page.getByRole('button', { name: 'Edit', exact: true }).waitFor()
 })
 
 captureScenario(

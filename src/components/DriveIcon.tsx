@@ -1,17 +1,20 @@
+import { CONDITIONS } from '../domain/drive'
 import type { Drive } from '../domain/records'
+import { CATEGORY_ICONS } from '../theme/categories'
 import type { IconName } from '../theme/icons'
 import type { Tone } from '../theme/theme'
+import { CONDITION_ICONS } from './conditionIcons'
 import { IconAvatar } from './IconAvatar'
 
 function chooseIcon(drive: Drive): { icon: IconName; tone: Tone } {
-    if (drive.snow) return { icon: 'snowflake', tone: 'weather' }
-    if (drive.rain) return { icon: 'weather-pouring', tone: 'weather' }
-    if (drive.fog) return { icon: 'weather-fog', tone: 'weather' }
+    const condition = CONDITIONS.find(({ key }) => drive[key])
+    if (condition)
+        return { icon: CONDITION_ICONS[condition.key], tone: 'weather' }
     if (drive.nightMinutes === 0)
-        return { icon: 'white-balance-sunny', tone: 'day' }
+        return { icon: CATEGORY_ICONS.day, tone: 'day' }
     return drive.nightMinutes < drive.minutes
         ? { icon: 'weather-sunset', tone: 'night' }
-        : { icon: 'weather-night', tone: 'night' }
+        : { icon: CATEGORY_ICONS.night, tone: 'night' }
 }
 
 interface DriveIconProps {

@@ -12,7 +12,9 @@ import {
 import { formatDuration, formatDurationInWords } from '../domain/formatDuration'
 import type { LocalDate } from '../domain/localDate'
 import { OVERLAP_MESSAGE } from '../domain/overlap'
+import type { Drive } from '../domain/records'
 import { getMemberName } from '../domain/supervisors'
+import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useOpenDrive } from '../hooks/useOpenDrive'
 import { usePhoneTimeZone } from '../hooks/usePhoneTimeZone'
 import { useMembers, useSyncStatus } from '../store/hooks'
@@ -42,6 +44,7 @@ export function DriveRow({
 }: DriveRowProps) {
     const { drive, date, isOverlapping } = countedDrive
     const openDrive = useOpenDrive()
+    const hasLargeText = useHasLargeText()
     const phoneTimeZone = usePhoneTimeZone()
     const supervisorName = getMemberName(useMembers(), drive.supervisorId)
     const syncStatus = useSyncStatus('drives', drive.id)
@@ -84,8 +87,8 @@ export function DriveRow({
             <View style={styles.row}>
                 <DriveIcon drive={drive} />
                 <View style={styles.content}>
-                    <View style={styles.columns}>
-                        <View style={styles.text}>
+                    <View style={!hasLargeText && styles.columns}>
+                        <View style={!hasLargeText && styles.textColumn}>
                             <AppText variant="titleMedium">
                                 {isInLog ? times : day}
                             </AppText>
@@ -101,23 +104,10 @@ export function DriveRow({
                                 <SyncBadge kind="drives" id={drive.id} />
                             </View>
                         </View>
-                        <View style={styles.durations}>
-                            <AppText
-                                variant="titleMedium"
-                                style={styles.duration}
-                            >
-                                {formatDuration(drive.minutes)}
-                            </AppText>
-                            {drive.nightMinutes > 0 && (
-                                <AppText
-                                    variant="bodySmall"
-                                    tone="night"
-                                    style={styles.duration}
-                                >
-                                    {formatDuration(drive.nightMinutes)} night
-                                </AppText>
-                            )}
-                        </View>
+                        <DriveDurations
+                            drive={drive}
+                            isStacked={hasLargeText}
+                        />
                     </View>
                     {countedPart !== null && (
                         <AppText variant="bodySmall" tone="muted">
@@ -138,6 +128,27 @@ export function DriveRow({
     )
 }
 
+interface DriveDurationsProps {
+    drive: Drive
+    /** True under the row's text instead of beside it. */
+    isStacked: boolean
+}
+
+function DriveDurations({ drive, isStacked }: DriveDurationsProps) {
+    return (
+        <View style={isStacked ? styles.durationsRow : styles.durationsColumn}>
+            <AppText variant="titleMedium">
+                {formatDuration(drive.minutes)}
+            </AppText>
+            {drive.nightMinutes > 0 && (
+                <AppText variant="bodySmall" tone="night">
+                    {formatDuration(drive.nightMinutes)} night
+                </AppText>
+            )}
+        </View>
+    )
+}
+
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
@@ -147,9 +158,9 @@ const styles = StyleSheet.create({
         paddingHorizontal: GUTTER,
         paddingVertical: 10,
     },
-    content: { flex: 1, gap: 3 },
+    content: { flex: 1, gap: 2 },
     columns: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    text: { flex: 1, gap: 1 },
+    textColumn: { flex: 1 },
     details: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -157,6 +168,11 @@ const styles = StyleSheet.create({
         rowGap: 3,
     },
     detailsText: { flexShrink: 1 },
-    durations: { maxWidth: '42%', gap: 1 },
-    duration: { textAlign: 'right' },
+    durationsColumn: { alignItems: 'flex-end' },
+    durationsRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: 12,
+    },
 })

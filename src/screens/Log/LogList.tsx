@@ -6,9 +6,8 @@ import { GroupCell } from '../../components/GroupCell'
 import { contentStyles } from '../../components/ScreenLayout'
 import type { Teen } from '../../domain/records'
 import { getCountedLog } from '../../domain/totals'
-import { toLocalDate } from '../../domain/zonedTime'
 import { useDeleteDrive } from '../../hooks/useDeleteDrive'
-import { useNow } from '../../hooks/useNow'
+import { useToday } from '../../hooks/useToday'
 import { useDrives } from '../../store/hooks'
 import { GUTTER, SECTION_GAP } from '../../theme/metrics'
 import { DayHeader } from './DayHeader'
@@ -28,7 +27,7 @@ interface LogListProps {
 
 export function LogList({ teen }: LogListProps) {
     const log = getCountedLog(teen, useDrives(teen.id))
-    const today = toLocalDate(useNow(), teen.timeZone)
+    const today = useToday(teen.timeZone)
     const { confirmDelete, deleteDialog } = useDeleteDrive()
     const [swipedDriveId, setSwipedDriveId] = useState<string | null>(null)
 

@@ -13,8 +13,7 @@ import { Section } from '../../components/Section'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useActions } from '../../context/StoreProvider'
 import type { Drive } from '../../domain/records'
-import { toLocalDate } from '../../domain/zonedTime'
-import { useNow } from '../../hooks/useNow'
+import { useToday } from '../../hooks/useToday'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
 import { useDeletedDrives, useDeletedTeens } from '../../store/hooks'
 import { GUTTER, SECTION_GAP } from '../../theme/metrics'
@@ -28,7 +27,7 @@ export function RecentlyDeletedScreen() {
     const insets = useSafeAreaInsets()
     const teens = useDeletedTeens()
     const drives = useDeletedDrives()
-    const today = toLocalDate(useNow(), usePhoneTimeZone())
+    const today = useToday(usePhoneTimeZone())
     const [blockedDrive, setBlockedDrive] = useState<Drive | null>(null)
     const header = <AppHeader title="Recently deleted" />
 

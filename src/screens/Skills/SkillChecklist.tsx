@@ -6,8 +6,7 @@ import {
     findDoneTick,
     SKILL_GROUPS,
 } from '../../domain/skills'
-import { toLocalDate } from '../../domain/zonedTime'
-import { useNow } from '../../hooks/useNow'
+import { useToday } from '../../hooks/useToday'
 import { useSkillTicks } from '../../store/hooks'
 import { SkillRow } from './SkillRow'
 import { SkillsSummary } from './SkillsSummary'
@@ -18,7 +17,7 @@ interface SkillChecklistProps {
 
 export function SkillChecklist({ teen }: SkillChecklistProps) {
     const ticks = useSkillTicks(teen.id)
-    const today = toLocalDate(useNow(), teen.timeZone)
+    const today = useToday(teen.timeZone)
 
     return (
         <>
