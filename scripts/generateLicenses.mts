@@ -20,15 +20,20 @@ const OUTPUT_PATH = 'src/screens/Licenses/licenses.json'
 /** Dependencies that run at build time or in a browser only. checkBundle.mts fails if one of them ships. */
 const UNSHIPPED_PACKAGE_PATTERNS = [
     /babel(?!\/runtime)/,
-    /^@types\//,
+    /^@(types|jridgewell)\//,
     /^@sentry\/(cli|bundler|expo-upload|replay|feedback)/,
-    /^@expo\/(config|devtools|env|fingerprint|image-utils|local-build|metro-config|plist|prebuild|schema)/,
+    /^@expo\/(config|devtools|env|fingerprint|image-utils|local-build|plist|prebuild|require-utils|schema)/,
+    /^@expo\/metro(-config)?$/,
     /^@react-native\/(codegen|community-cli|gradle)/,
-    /^@radix-ui\/(?!react-slot|react-compose-refs)/,
-    /^(expo-modules-autolinking|hermes-compiler|metro-source-map|react-devtools-core|schema-utils|vaul|ws|yargs)$/,
+    /^@radix-ui\/react-tabs$/,
+    /^expo-modules-(autolinking|cli)$/,
+    /^(css-select|css-tree|find-up|flow-parser|hermes-compiler|metro-source-map|plist|pretty-format)$/,
+    /^(react-devtools-core|schema-utils|tinyglobby|vaul|ws|yargs)$/,
 ]
-/** Build tools that also contribute a runtime file. Their dependencies do not ship. */
-const LEAF_PACKAGES = ['@expo/cli', '@expo/metro']
+/** Build tools that also contribute runtime files, with the only dependencies of theirs that ship. */
+const SHIPPED_DEPENDENCIES: Record<string, string[]> = {
+    '@expo/cli': ['@react-native/js-polyfills'],
+}
 
 /** For packages whose manifest has no `license` field; read from their LICENSE file. */
 const UNDECLARED_LICENSES: Record<string, string> = { suncalc: 'BSD-2-Clause' }
@@ -55,8 +60,8 @@ function listPackageDirectories(): string[] {
     // A Set's iterator also visits the entries that are added during the loop.
     for (const directory of directories) {
         const { name, dependencies = {} } = readManifest(directory)
-        if (LEAF_PACKAGES.includes(name)) continue
-        for (const dependency of Object.keys(dependencies))
+        for (const dependency of SHIPPED_DEPENDENCIES[name] ??
+            Object.keys(dependencies))
             if (
                 !UNSHIPPED_PACKAGE_PATTERNS.some((pattern) =>
                     pattern.test(dependency),

@@ -8,7 +8,6 @@ afterEach(() => {
     jest.restoreAllMocks()
 })
 
-// eslint-disable-next-line sonarjs/no-clear-text-protocols -- This is the address that must be refused.
 it.each([undefined, 'http://api.example.com', 'api.example.com', 'https://'])(
     'refuses a release build with the API address %s',
     (apiUrl) => {

@@ -30,7 +30,7 @@ function createAllowedNotifier() {
 /** Opens Dana's phone, with notifications allowed, in a family that includes Luis. */
 async function openApp(seedFields = {}, { services, ...options } = {}) {
     const seed = buildPhoneSeed({ members: [DANA, LUIS], ...seedFields })
-    const app = await renderApp({
+    const view = await renderApp({
         seed,
         services: { notifier: createAllowedNotifier(), ...services },
         ...options,
@@ -40,13 +40,16 @@ async function openApp(seedFields = {}, { services, ...options } = {}) {
         const storage = createMemoryStorage(
             createPhoneEntries({ ...seed, memberId: LUIS.id }),
         )
-        const phone = await openTestClient({ fetch: app.server.fetch, storage })
+        const phone = await openTestClient({
+            fetch: view.server.fetch,
+            storage,
+        })
         change(phone.actions)
         await act(() => phone.pushOutbox())
         await advanceTime(5000)
     }
 
-    return { ...app, notifier: app.services.notifier, changeOnOtherPhone }
+    return { ...view, notifier: view.services.notifier, changeOnOtherPhone }
 }
 
 async function emitEvent(emit) {

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native'
 import { Switch } from 'react-native-paper'
 
 import { IconAvatar } from '../../components/IconAvatar'
-import { InfoNote } from '../../components/InfoNote'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { RowGroup } from '../../components/RowGroup'
@@ -63,8 +62,14 @@ export function ReminderSection() {
                         changeSchedule({ time: newTime })
                     }}
                 />
+                {isOn && (
+                    <ListRow
+                        title="Message"
+                        description={body}
+                        leading={<IconAvatar icon="message-text-outline" />}
+                    />
+                )}
             </RowGroup>
-            {isOn && <InfoNote icon="message-text-outline" text={body} />}
             {isRefused && (
                 <Notice
                     icon="bell-off-outline"
