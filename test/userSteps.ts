@@ -1,4 +1,8 @@
-import { screen, type userEvent } from '@testing-library/react-native'
+import {
+    fireEvent,
+    screen,
+    type userEvent,
+} from '@testing-library/react-native'
 
 import { advanceTime } from './renderApp'
 
@@ -25,7 +29,11 @@ export async function selectState(user: User, state: string) {
     )
 }
 
-/** Paper gives a tab the role `button` on iOS, where VoiceOver has no tab role. */
 export async function openTab(user: User, name: string) {
+    // Paper's bar ignores touches until it is measured, and Jest performs no layout.
+    await fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', {
+        nativeEvent: { layout: { width: 390, height: 80 } },
+    })
+    // On iOS, Paper gives a tab the role `button`.
     await user.press(screen.getByRole(/^(tab|button)$/, { name }))
 }

@@ -42,6 +42,9 @@ function pressButtons(...names: (string | RegExp)[]) {
 const waitForText = (text: string) => (page: Page) =>
     page.getByText(text).first().waitFor()
 
+const scrollToText = (text: string) => (page: Page) =>
+    page.getByText(text).scrollIntoViewIfNeeded()
+
 captureScenario(
     'family-code-pending',
     {
@@ -134,7 +137,7 @@ captureScenario(
 captureScenario(
     'family-notice-share-code',
     { seed: lastAdultSeed },
-    waitForText('Save your family code'),
+    scrollToText('Share code'),
 )
 
 captureScenario(
@@ -149,7 +152,7 @@ captureScenario(
             ],
         }),
     },
-    waitForText('Which log is yours?'),
+    scrollToText('Start my own'),
 )
 
 captureScenario('family-access-ended', accessEnded, waitForText('Join again'))

@@ -1,9 +1,12 @@
 import { useState } from 'react'
+import { Keyboard, Platform } from 'react-native'
 
-import type {
-    HoursFormErrors,
-    HoursFormResult,
-    HoursFormValues,
+import { formatDurationInWords } from '../domain/formatDuration'
+import {
+    parseHours,
+    type HoursFormErrors,
+    type HoursFormResult,
+    type HoursFormValues,
 } from '../domain/goalInput'
 import { useDiscardGuard } from '../hooks/useDiscardGuard'
 import { AppButton } from './AppButton'
@@ -26,6 +29,18 @@ const FIELDS = [
         hint: 'Optional. Part of the total.',
     },
 ] as const
+
+// Only iOS has a number keyboard with the colon of "12:30".
+const KEYBOARD_TYPE =
+    Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'
+
+/** Spells out a fraction of an hour, because "12.30" is easily typed for 12 hours 30 minutes. */
+function describeFraction(text: string): string | null {
+    const minutes = parseHours(text)
+    return minutes.isValid && minutes.value % 60 !== 0
+        ? formatDurationInWords(minutes.value)
+        : null
+}
 
 interface HoursFormProps<Value> {
     title: string
@@ -57,6 +72,7 @@ export function HoursForm<Value>({
     )
 
     const submitValues = () => {
+        Keyboard.dismiss()
         const result = parseValues(values)
         if (!result.isValid) {
             setErrors(result.errors)
@@ -86,8 +102,9 @@ export function HoursForm<Value>({
                 <TextField
                     key={name}
                     label={label}
-                    hint={hint}
-                    inputMode="decimal"
+                    hint={describeFraction(values[name]) ?? hint}
+                    keyboardType={KEYBOARD_TYPE}
+                    returnKeyType="done"
                     value={values[name]}
                     error={errors[name]}
                     onChangeText={(text) => {

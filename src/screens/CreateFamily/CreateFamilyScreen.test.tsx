@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { advanceTime, renderApp } from '../../../test/renderApp'
 import {
@@ -70,6 +71,7 @@ describe('Create family', () => {
         await pressButtons(user, 'Back')
 
         expect(getPathname()).toBe('/')
+        expect(router.canGoBack()).toBe(false)
     })
 
     it('asks before dropping a typed name', async () => {

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router'
-import { useState } from 'react'
-import { Keyboard } from 'react-native'
+import { useRef, useState } from 'react'
+import { Keyboard, type TextInputInstance } from 'react-native'
 
 import { AppButton } from '../../components/AppButton'
 import { AppHeader } from '../../components/AppHeader'
@@ -21,15 +21,16 @@ export function CreateFamilyScreen() {
     const [role, setRole] = useState<Role>('adult')
     const nameField = useParsedField(parseName)
     const teenNameField = useParsedField(parseName)
+    const teenNameInput = useRef<TextInputInstance>(null)
     const { discardDialog, allowLeaving } = useDiscardGuard(
         nameField.isChanged || teenNameField.isChanged,
     )
 
     const submitFamily = () => {
+        Keyboard.dismiss()
         const name = nameField.validateText()
         const teenName = role === 'teen' ? name : teenNameField.validateText()
         if (name === null || teenName === null) return
-        Keyboard.dismiss()
         allowLeaving()
         const { teenId } = createFamily({ name, role, teenName })
         router.navigate({ pathname: '/goal', params: { teenId } })
@@ -50,9 +51,15 @@ export function CreateFamilyScreen() {
                 Start one log for everyone who drives together.
             </AppText>
             <RoleChoice role={role} onChange={setRole} />
-            <NameField label="Your name" {...nameField.inputProps} />
+            <NameField
+                label="Your name"
+                returnKeyType={role === 'adult' ? 'next' : 'done'}
+                onSubmitEditing={() => teenNameInput.current?.focus()}
+                {...nameField.inputProps}
+            />
             {role === 'adult' && (
                 <NameField
+                    ref={teenNameInput}
                     label="Teen’s name"
                     hint="You can add more teens later."
                     onSubmitEditing={submitFamily}

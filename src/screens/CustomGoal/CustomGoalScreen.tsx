@@ -21,7 +21,7 @@ function CustomGoalForm({ teen }: CustomGoalFormProps) {
         <HoursForm
             title={TITLE}
             introduction={`How many hours should ${teen.name} practice?`}
-            note="A custom goal counts every minute and has no holding period. Confirm the hours with your licensing office."
+            note="A custom goal has no daily limit and no holding period. Confirm the hours with your licensing office."
             submitLabel="Use this goal"
             initialValues={toCustomGoalValues(teen)}
             parseValues={parseCustomGoal}

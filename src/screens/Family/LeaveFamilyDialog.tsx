@@ -29,14 +29,18 @@ export function LeaveFamilyDialog({
     const { hasOtherPhone, isLastAdult } = useOtherPhones()
     const { isPending, error, runAction } = useServerAction()
     const [failureCode, setFailureCode] = useState<string | null>(null)
-    const hasListedUnsentRecords = failureCode === 'unsent_records'
+    const hasUploadFailed = failureCode === 'unsent_records'
+    // Refused records show from the start, so that a double tap cannot drop them unseen.
+    const lostRecords = unsentRecords.filter(
+        ({ reason }) => hasUploadFailed || reason !== null,
+    )
 
     if (failureCode === 'last_adult' || (isLastAdult && hasTeen))
         return <LastAdultDialog onDelete={onDelete} onDismiss={onDismiss} />
 
     const confirmLeaving = async () => {
         const result = await runAction(() =>
-            leaveFamily({ discardsUnsentRecords: hasListedUnsentRecords }),
+            leaveFamily({ discardsUnsentRecords: hasUploadFailed }),
         )
         if (result.isOk) showSnackbar('You left the family')
         else setFailureCode(result.code)
@@ -49,7 +53,7 @@ export function LeaveFamilyDialog({
             onDismiss={onDismiss}
             actions={[
                 {
-                    label: hasListedUnsentRecords ? 'Leave anyway' : 'Leave',
+                    label: hasUploadFailed ? 'Leave anyway' : 'Leave',
                     isDestructive: true,
                     isLoading: isPending,
                     onPress: () => void confirmLeaving(),
@@ -64,9 +68,7 @@ export function LeaveFamilyDialog({
                 />
             )}
             <FieldError message={error} />
-            {hasListedUnsentRecords && (
-                <UnsentRecordList records={unsentRecords} />
-            )}
+            <UnsentRecordList records={lostRecords} />
         </AppDialog>
     )
 }

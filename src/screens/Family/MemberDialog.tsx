@@ -41,7 +41,7 @@ export function MemberDialog({
         return (
             <CodeChangeDialog
                 title={`Remove ${member.name}?`}
-                message="Their drives stay in the log. They lose access, and the family gets a new code so the old one can’t be used to join."
+                message={`${member.hasDevice ? 'Their phone loses access, but their' : 'Their'} drives stay in the log. The family gets a new code, so the old one can’t be used to join.`}
                 confirmLabel="Remove"
                 successMessage={`${member.name} removed. The family has a new code.`}
                 onConfirm={() => removeMember(member.id)}

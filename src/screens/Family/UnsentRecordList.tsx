@@ -34,7 +34,7 @@ export function UnsentRecordList({ records }: UnsentRecordListProps) {
                 {describeRecord(unsentRecord)}
             </AppText>
             <AppText variant="bodySmall" tone="muted">
-                {unsentRecord.reason ?? 'Not synced'}
+                Only on this phone. {unsentRecord.reason}
             </AppText>
         </View>
     ))

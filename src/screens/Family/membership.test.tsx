@@ -100,14 +100,14 @@ describe('leaving', () => {
     it('lists the drives that the server refused', async () => {
         const { user } = await openFamily({ refused })
 
-        await pressButtons(user, 'Leave family', 'Leave')
+        await pressButtons(user, 'Leave family')
 
         expect(
             screen.getByText('Drive on Jan 5, 2027 · 30 min'),
         ).toBeOnTheScreen()
         expect(
             screen.getByText(
-                'The family has reached its limit of 5,000 drives.',
+                'Only on this phone. The family has reached its limit of 5,000 drives.',
             ),
         ).toBeOnTheScreen()
     })

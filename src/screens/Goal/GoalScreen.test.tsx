@@ -259,6 +259,15 @@ describe('Earlier hours', () => {
         ).toBeOnTheScreen()
     })
 
+    it('spells out a decimal as hours and minutes', async () => {
+        const { user } = await openGoal()
+        await pressButtons(user, /^Earlier hours/)
+
+        await fillField(user, 'Total hours', '12.30')
+
+        expect(screen.getByText('12 hours 18 minutes')).toBeOnTheScreen()
+    })
+
     it('opens with the saved hours', async () => {
         const { user } = await openGoal({ priorMinutes: 750 })
 

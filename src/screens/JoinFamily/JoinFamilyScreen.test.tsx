@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import {
     buildPhoneSeed,
@@ -98,6 +99,14 @@ describe('Join family', () => {
         await submitJoin({ serverDelayMs: 3000 })
 
         expect(screen.getByRole('button', { name: 'Joining…' })).toBeDisabled()
+    })
+})
+
+describe('after joining', () => {
+    it('has no way back to Welcome or the form', async () => {
+        await submitJoin()
+
+        expect(router.canGoBack()).toBe(false)
     })
 })
 

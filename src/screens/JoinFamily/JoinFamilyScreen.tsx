@@ -1,5 +1,5 @@
-import { useState } from 'react'
-import { Keyboard, StyleSheet } from 'react-native'
+import { useRef, useState } from 'react'
+import { Keyboard, StyleSheet, type TextInputInstance } from 'react-native'
 
 import { AppButton } from '../../components/AppButton'
 import { AppDialog } from '../../components/AppDialog'
@@ -26,18 +26,19 @@ export function JoinFamilyScreen() {
     const [isSubmitting, setIsSubmitting] = useState(false)
     const [formError, setFormError] = useState<string | null>(null)
     const [existingName, setExistingName] = useState<string | null>(null)
+    const nameInput = useRef<TextInputInstance>(null)
     const { discardDialog } = useDiscardGuard(
         !isSubmitting && (codeField.isChanged || nameField.isChanged),
     )
 
     const submitJoin = async (replacesExistingMember: boolean) => {
+        Keyboard.dismiss()
         const code = codeField.validateText()
         const name = nameField.validateText()
         setFormError(null)
         setExistingName(null)
         if (code === null || name === null) return
 
-        Keyboard.dismiss()
         setIsSubmitting(true)
         const result = await joinFamily({
             code,
@@ -83,11 +84,13 @@ export function JoinFamilyScreen() {
         >
             <TextField
                 label="Family code"
-                hint="Six letters, on the Family tab of anyone who has joined."
+                hint="It’s on any member’s Family tab."
                 autoCapitalize="characters"
                 autoComplete="off"
                 autoCorrect={false}
                 contentStyle={styles.code}
+                returnKeyType="next"
+                onSubmitEditing={() => nameInput.current?.focus()}
                 {...codeField.inputProps}
                 onChangeText={(text) => {
                     codeField.inputProps.onChangeText(
@@ -96,6 +99,7 @@ export function JoinFamilyScreen() {
                 }}
             />
             <NameField
+                ref={nameInput}
                 label="Your name"
                 hint="On a new phone? Use the same name as before."
                 {...nameField.inputProps}

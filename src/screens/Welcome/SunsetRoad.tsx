@@ -27,7 +27,6 @@ export function SunsetRoad({ width, maxHeight }: SunsetRoadProps) {
 
     return (
         <Svg
-            aria-hidden
             width={width}
             height={visibleHeight * scale}
             viewBox={[0, top, WIDTH, visibleHeight].join(' ')}

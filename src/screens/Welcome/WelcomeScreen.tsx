@@ -12,7 +12,7 @@ import { SunsetRoad } from './SunsetRoad'
 
 /** The height of the text and the buttons. The picture gets the rest of the window. */
 const CONTENT_HEIGHT = 450
-const MIN_PICTURE_HEIGHT = 120
+const MIN_PICTURE_HEIGHT = 116
 
 const FEATURES = [
     {
@@ -38,16 +38,20 @@ const FEATURES = [
 export function WelcomeScreen() {
     const router = useRouter()
     const isFocused = useIsFocused()
-    const { width, height } = useWindowDimensions()
+    const { width, height, fontScale } = useWindowDimensions()
     const insets = useSafeAreaInsets()
     const maxPictureHeight = Math.max(
-        MIN_PICTURE_HEIGHT,
-        height - insets.bottom - CONTENT_HEIGHT,
+        insets.top + MIN_PICTURE_HEIGHT,
+        height - insets.bottom - CONTENT_HEIGHT * fontScale,
     )
 
     return (
         <ScreenLayout
-            header={<SunsetRoad width={width} maxHeight={maxPictureHeight} />}
+            header={
+                <View aria-hidden>
+                    <SunsetRoad width={width} maxHeight={maxPictureHeight} />
+                </View>
+            }
             footer={
                 <>
                     <AppButton
