@@ -28,7 +28,7 @@ export function selectTeens(state: AppState): readonly Teen[] {
     return state.lists.teens.filter((teen) => !teen.deleted)
 }
 
-function selectOwnTeen(state: AppState): Teen | undefined {
+export function selectOwnTeen(state: AppState): Teen | undefined {
     if (!state.session) return undefined
     const { memberId } = state.session
     return selectTeens(state).find((teen) => teen.memberId === memberId)

@@ -3,9 +3,14 @@ import { shallow } from 'zustand/shallow'
 import type { ChangeSet } from '../api/apiClient'
 import type { ApiFailure } from '../api/sendRequest'
 import { saveRecord } from '../store/actions/actionContext'
+import type { Store } from '../store/createStore'
 import { RECORD_KINDS } from '../store/recordKinds'
-import { selectTeenToLink } from '../store/selectors'
-import type { Outbox, Session } from '../store/state'
+import {
+    selectOwnTeen,
+    selectSelectedTeen,
+    selectTeenToLink,
+} from '../store/selectors'
+import type { AppState, Outbox, Session } from '../store/state'
 import { mergeChanges } from './mergeChanges'
 import {
     createApi,
@@ -25,6 +30,22 @@ interface PullOptions {
     /** How long the server may wait for a change. */
     timeoutSeconds?: number
     signal?: AbortSignal
+}
+
+/**
+ * Keeps the teen on screen when another phone adds or renames one, or the next drive
+ * would go to the wrong log. Only a new link to the member's own log changes it.
+ */
+function pinSelectedTeen(store: Store, previous: AppState) {
+    const state = store.getState()
+    const newOwnTeen = selectOwnTeen(previous)
+        ? undefined
+        : selectOwnTeen(state)
+    const teen =
+        newOwnTeen ?? selectSelectedTeen(previous) ?? selectSelectedTeen(state)
+    if (teen && teen.id !== state.settings.selectedTeenId) {
+        store.commitChange({ settings: { selectedTeenId: teen.id } })
+    }
 }
 
 function applyChangeSet(
@@ -61,10 +82,14 @@ function applyChangeSet(
         cursor: changeSet.cursor,
         records,
     })
-    const ownTeen =
+    const teenToLink =
         session.isFirstSyncPending && selectTeenToLink(store.getState())
-    if (ownTeen)
-        saveRecord(context, 'teens', { ...ownTeen, memberId: session.memberId })
+    if (teenToLink)
+        saveRecord(context, 'teens', {
+            ...teenToLink,
+            memberId: session.memberId,
+        })
+    pinSelectedTeen(store, state)
     return 'changed'
 }
 
