@@ -161,3 +161,27 @@ test('the timer survives a reload', async ({ openPhone }) => {
 
     await expect(phone.getByRole('timer')).toHaveText(/^5:\d\d$/)
 })
+
+test('a double tap on Save adds one drive and closes the form', async ({
+    openPhone,
+}) => {
+    const phone = await openPhone()
+    await createFamily(phone)
+    await pressButton(phone, 'Add drive')
+
+    await phone.getByRole('button', { name: 'Save', exact: true }).dblclick()
+
+    await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible()
+    await openTab(phone, 'Home')
+    await expect(getDriveRow(phone)).toHaveCount(1)
+})
+
+test('a double tap on End logs one drive', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    await startDriveMinutesAgo(danaPhone, 30.2)
+    await setClockMinutesAgo(danaPhone, 0)
+
+    await danaPhone.getByRole('button', { name: 'End drive' }).dblclick()
+
+    await expect(getDriveRow(luisPhone)).toHaveCount(1, SYNC_LIMIT)
+})

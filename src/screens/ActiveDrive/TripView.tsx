@@ -6,6 +6,7 @@ import { ScreenLayout } from '../../components/ScreenLayout'
 import { useServices } from '../../context/ServicesProvider'
 import { useGoBack } from '../../hooks/useGoBack'
 import type { Trip } from '../../hooks/useTrips'
+import { SECTION_GAP } from '../../theme/metrics'
 import { BreakCard } from './BreakCard'
 import { ConditionTiles } from './ConditionTiles'
 import { DiscardDialog } from './DiscardDialog'
@@ -18,7 +19,6 @@ import { useTripControls } from './useTripControls'
 
 interface TripViewProps {
     trip: Trip
-    /** True makes the screen ignore touches, such as the second of a double tap. */
     isClosing: boolean
     onClosing: (trip: Trip) => void
 }
@@ -27,7 +27,7 @@ export function TripView({ trip, isClosing, onClosing }: TripViewProps) {
     const { KeepAwake } = useServices()
     const isFocused = useIsFocused()
     const goBack = useGoBack()
-    const controls = useTripControls(trip, onClosing)
+    const controls = useTripControls(trip, isClosing, onClosing)
     const { runningDrive } = trip
 
     const header = (
@@ -51,7 +51,7 @@ export function TripView({ trip, isClosing, onClosing }: TripViewProps) {
     )
 
     return (
-        <View style={[styles.screen, isClosing && styles.closing]}>
+        <>
             {isFocused && runningDrive && <KeepAwake />}
             <ScreenLayout
                 header={header}
@@ -85,12 +85,10 @@ export function TripView({ trip, isClosing, onClosing }: TripViewProps) {
                     }}
                 />
             )}
-        </View>
+        </>
     )
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1 },
-    closing: { pointerEvents: 'none' },
-    spacer: { flexGrow: 1, marginTop: -12 },
+    spacer: { flexGrow: 1, marginTop: -SECTION_GAP },
 })

@@ -15,7 +15,11 @@ import { useEarlierTripDrives } from '../../store/hooks'
 export type TripDialog = 'too_short' | 'discard'
 
 /** What Active drive's buttons do. `onClosing` is called just before the screen closes. */
-export function useTripControls(trip: Trip, onClosing: (trip: Trip) => void) {
+export function useTripControls(
+    trip: Trip,
+    isClosing: boolean,
+    onClosing: (trip: Trip) => void,
+) {
     const actions = useActions()
     const router = useRouter()
     const goBack = useGoBack()
@@ -70,7 +74,13 @@ export function useTripControls(trip: Trip, onClosing: (trip: Trip) => void) {
     return {
         openDialog,
         setOpenDialog,
-        endTrip: trip.runningDrive ? endRunningDrive : finishBreak,
+
+        endTrip: () => {
+            // The second tap of a double tap can arrive while the screen is closing.
+            if (isClosing) return
+            if (trip.runningDrive) endRunningDrive()
+            else finishBreak()
+        },
 
         pauseDrive: (drive: Drive) => {
             if (!actions.pauseDrive(drive.id).isOk) {

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 
 import { AppButton } from '../../components/AppButton'
 import { ButtonRow } from '../../components/ButtonRow'
@@ -86,6 +87,8 @@ function DraftForm({
     const [isClosing, setIsClosing] = useState(false)
 
     const saveAndContinue = (onSaved: (drive: Drive) => void) => {
+        // The second tap of a double tap can arrive while the screen is closing.
+        if (isClosing) return
         saveDrive((drive) => {
             const date = formatWeekdayDate(getDriveTimes(drive).date)
             showSnackbar(`Added ${formatDuration(drive.minutes)} on ${date}`)
@@ -106,6 +109,7 @@ function DraftForm({
                 size="large"
                 mode="contained-tonal"
                 label="Save and add another"
+                labelStyle={styles.secondaryLabel}
                 onPress={() => {
                     saveAndContinue(onAddAnother)
                 }}
@@ -124,7 +128,6 @@ function DraftForm({
         <DriveFormLayout
             title="Add drive"
             form={form}
-            isClosing={isClosing}
             buttons={buttons}
             onTeenChange={onTeenChange}
         >
@@ -133,3 +136,7 @@ function DraftForm({
         </DriveFormLayout>
     )
 }
+
+const styles = StyleSheet.create({
+    secondaryLabel: { fontSize: 15 },
+})

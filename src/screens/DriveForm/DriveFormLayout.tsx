@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { AppHeader } from '../../components/AppHeader'
 import { FieldError } from '../../components/FieldError'
@@ -16,8 +15,6 @@ import type { DriveForm } from './useDriveForm'
 interface DriveFormLayoutProps {
     title: string
     form: DriveForm
-    /** True makes the screen ignore touches, such as the second of a double tap. */
-    isClosing: boolean
     earlierMinutes?: number
     headerAction?: ReactNode
     /** Shown above the summary. */
@@ -42,7 +39,6 @@ function describeBlockedSave(errors: DriveFormErrors): string | null {
 export function DriveFormLayout({
     title,
     form,
-    isClosing,
     earlierMinutes = 0,
     headerAction,
     notice,
@@ -71,7 +67,7 @@ export function DriveFormLayout({
     )
 
     return (
-        <View style={[styles.screen, isClosing && styles.closing]}>
+        <>
             <ScreenLayout header={header} footer={footer}>
                 {notice}
                 <DriveSummary form={form} earlierMinutes={earlierMinutes} />
@@ -96,11 +92,6 @@ export function DriveFormLayout({
                 {details}
             </ScreenLayout>
             {children}
-        </View>
+        </>
     )
 }
-
-const styles = StyleSheet.create({
-    screen: { flex: 1 },
-    closing: { pointerEvents: 'none' },
-})

@@ -65,7 +65,6 @@ export function StoredDriveForm({
         <DriveFormLayout
             title={wasRunning ? 'Set end time' : editTitle}
             form={form}
-            isClosing={isClosing}
             earlierMinutes={earlierMinutes}
             headerAction={
                 !isDeleted && (
@@ -90,7 +89,7 @@ export function StoredDriveForm({
                     size="large"
                     label={isDeleted ? 'Restore and save' : 'Save'}
                     onPress={() => {
-                        saveDrive(finishSave)
+                        if (!isClosing) saveDrive(finishSave)
                     }}
                 />
             }
