@@ -134,6 +134,7 @@ captureScenario(
             ...seed,
             members: [DANA, { ...LUIS, role: 'teen', name: 'Sam' }],
             memberId: LUIS.id,
+            teens: [{ ...SAM, memberId: LUIS.id }],
             drives: [],
         },
     },

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native'
-import { Button, type ButtonProps } from 'react-native-paper'
+import { Button, Icon, type ButtonProps } from 'react-native-paper'
 
 import type { IconName } from '../theme/icons'
 import { FIXED_LAYOUT_MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../theme/metrics'
 import { useAppTheme } from '../theme/theme'
+
+const LARGE_ICON_SIZE = 26
 
 interface AppButtonProps extends Omit<ButtonProps, 'children' | 'icon'> {
     label: string
@@ -15,6 +17,7 @@ interface AppButtonProps extends Omit<ButtonProps, 'children' | 'icon'> {
 
 export function AppButton({
     label,
+    icon,
     mode = 'contained',
     size = 'medium',
     isDestructive = false,
@@ -29,6 +32,17 @@ export function AppButton({
     return (
         <Button
             mode={mode}
+            icon={
+                icon && size === 'large'
+                    ? ({ color }) => (
+                          <Icon
+                              source={icon}
+                              size={LARGE_ICON_SIZE}
+                              color={color}
+                          />
+                      )
+                    : icon
+            }
             // Without it, the accessible name includes the icon's glyph.
             accessibilityLabel={label}
             maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}

@@ -107,7 +107,7 @@ describe('estimateFinish', () => {
         expect(getEstimate(teenFields, [dayDrive])).toMatchObject({
             finishDate: '2027-04-18',
             hoursDate: '2027-01-12',
-            holdingNote: 'When the 6-month holding period ends',
+            holdingNote: 'That is when the 6-month holding period ends.',
         })
     })
 

@@ -18,7 +18,7 @@ export interface Estimate {
     /** Whether a category has no pace, so that `finishDate` is shown with "at the earliest". */
     isEarliest: boolean
     isSetByHoldingPeriod: boolean
-    /** "When the 6-month holding period ends", exactly when `isSetByHoldingPeriod`. */
+    /** "That is when the 6-month holding period ends.", exactly when `isSetByHoldingPeriod`. */
     holdingNote: string | null
     /** What to log to get an estimate, such as "Log a night drive to see an estimate". */
     message: string | null
@@ -83,7 +83,7 @@ export function estimateFinish(log: CountedLog, today: LocalDate): Estimate {
         isEarliest: finishDate !== null && withoutPace !== undefined,
         isSetByHoldingPeriod,
         holdingNote: isSetByHoldingPeriod
-            ? `When the ${holdingPeriod.name} ends`
+            ? `That is when the ${holdingPeriod.name} ends.`
             : null,
         message: withoutPace ? NO_PACE_MESSAGES[withoutPace.category] : null,
     }

@@ -2,12 +2,18 @@ import { screen } from '@testing-library/react-native'
 
 import { buildPhoneSeed, DANA, LUIS, RILEY, SAM } from '../../../dev/demoFamily'
 import { createPhoneEntries } from '../../../dev/server/seeds'
-import { buildDrive, buildMember } from '../../../test/builders'
-import { FailingAdBanner } from '../../../test/fakes/fakeComponents'
+import { buildDrive } from '../../../test/builders'
+import {
+    buildRunningDrive,
+    getButton,
+    getSummary,
+    getSummaryText,
+    renderHome,
+} from '../../../test/homeScreen'
 import { createMemoryStorage } from '../../../test/memoryStorage'
 import { advanceTime, renderApp } from '../../../test/renderApp'
 import { openTestClient } from '../../../test/testClient'
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/localDate'
+import { MS_PER_MINUTE } from '../../domain/localDate'
 
 const CUSTOM_GOAL = { goalType: 'custom', customTotalH: 50 }
 const FINISHED_HOURS = {
@@ -16,39 +22,8 @@ const FINISHED_HOURS = {
     priorWeatherMinutes: 5 * 60,
 }
 
-function renderHome({ teen = {}, ...seed } = {}, scenario = {}) {
-    return renderApp({
-        seed: buildPhoneSeed({
-            members: [DANA, LUIS],
-            teens: [{ ...SAM, ...teen }],
-            ...seed,
-        }),
-        ...scenario,
-    })
-}
-
-function getButton(name) {
-    return screen.getByRole('button', { name })
-}
-
-function getSummary() {
-    return screen.getByHintText('Opens Progress')
-}
-
-function getSummaryText() {
-    return getSummary().props.accessibilityLabel
-}
-
 function listCategoryTexts() {
     return screen.getAllByRole('img').map((card) => card.props['aria-label'])
-}
-
-function buildRunningDrive(overrides = {}) {
-    return buildDrive({
-        status: 'running',
-        start: '2027-01-10T17:30-05:00',
-        ...overrides,
-    })
 }
 
 describe('an empty log', () => {
@@ -194,7 +169,7 @@ describe('the estimate', () => {
         await renderHome({ teen: { ...tenHourGoal, customNightH: 2 }, drives })
 
         expect(getSummaryText()).toMatch(
-            /Finish at the earliest February 11\. Log a night drive to see an estimate$/,
+            /Finish at the earliest February 11\. Log a night drive to see an estimate\.$/,
         )
     })
 
@@ -209,7 +184,7 @@ describe('the estimate', () => {
         })
 
         expect(getSummaryText()).toMatch(
-            /Estimated finish April 18\. When the 6-month holding period ends$/,
+            /Estimated finish April 18\. That is when the 6-month holding period ends\.$/,
         )
     })
 
@@ -293,235 +268,5 @@ describe('when the hours are met', () => {
         await user.press(getButton(/DL-180C/))
 
         expect(getPathname()).toBe('/form-totals')
-    })
-})
-
-describe('starting a drive', () => {
-    it('takes one tap from a cold start with the server unreachable', async () => {
-        const { user } = await renderHome({}, { isOffline: true })
-
-        await user.press(getButton('Start drive'))
-        await advanceTime(1000)
-
-        expect(getButton('End drive')).toBeVisible()
-        expect(screen.getByRole('timer')).toHaveTextContent('0:01')
-    })
-
-    it('confirms the start with a haptic', async () => {
-        const { user, services } = await renderHome()
-
-        await user.press(getButton('Start drive'))
-
-        expect(services.haptics.impactCount).toBe(1)
-    })
-
-    it('asks a teen which adult supervises', async () => {
-        const teenMember = buildMember({
-            id: '00000000-0000-4000-8000-00000000a009',
-            name: 'Sam',
-            role: 'teen',
-        })
-        const { user } = await renderHome({
-            members: [DANA, LUIS, teenMember],
-            memberId: teenMember.id,
-            teen: { memberId: teenMember.id },
-        })
-
-        await user.press(getButton('Start drive'))
-        await user.press(getButton('Luis'))
-
-        expect(getButton('Supervisor, Luis. Change')).toBeVisible()
-    })
-
-    it('stays possible while another teen drives', async () => {
-        await renderHome({
-            teens: [SAM, RILEY],
-            drives: [buildRunningDrive({ teenId: RILEY.id })],
-            settings: { selectedTeenId: SAM.id },
-        })
-
-        expect(getButton('Start drive')).toBeVisible()
-    })
-})
-
-describe('during a drive', () => {
-    it('replaces Start drive with the name of the member who started', async () => {
-        await renderHome({ drives: [buildRunningDrive()], memberId: LUIS.id })
-
-        expect(screen.getByText('Drive in progress by Dana')).toBeVisible()
-        expect(screen.queryByRole('button', { name: 'Start drive' })).toBeNull()
-    })
-
-    it('lets any member open the drive', async () => {
-        const { user } = await renderHome({
-            drives: [buildRunningDrive()],
-            memberId: LUIS.id,
-        })
-
-        await user.press(getButton(/^Drive in progress by Dana/))
-
-        expect(getButton('End drive')).toBeVisible()
-    })
-
-    it('leads back to this phone’s own drive', async () => {
-        await renderHome({ drives: [buildRunningDrive()] })
-
-        expect(getButton('Back to your drive, Started 5:30 PM')).toBeVisible()
-    })
-
-    it('shows the time saved before a break', async () => {
-        const { user } = await renderHome({ drives: [buildRunningDrive()] })
-        await user.press(getButton(/^Back to your drive/))
-
-        await user.press(getButton('Pause'))
-        await user.press(getButton('Hide the timer'))
-
-        expect(screen.getByText('On a break · 30 min saved')).toBeVisible()
-    })
-
-    it('asks for the end time once the drive passes 12 hours', async () => {
-        const start = new Date(
-            Date.parse('2027-01-10T18:00-05:00') - 12 * MS_PER_HOUR,
-        )
-        await renderHome({ drives: [buildRunningDrive({ start })] })
-        expect(screen.queryByText('Set the end time')).toBeNull()
-
-        await advanceTime(MS_PER_MINUTE)
-
-        expect(screen.getByText('Set the end time')).toBeVisible()
-    })
-})
-
-describe('notices', () => {
-    const overlappingDrives = [
-        buildDrive({ start: '2027-01-05T14:00-05:00', minutes: 60 }),
-        buildDrive({
-            start: '2027-01-05T14:30-05:00',
-            minutes: 60,
-            supervisorId: LUIS.id,
-        }),
-    ]
-
-    it('counts the time that two drives share once', async () => {
-        await renderHome({ drives: overlappingDrives })
-
-        expect(getSummaryText()).toMatch(/^1\.5 of 65 hours.*2\.0 hours logged/)
-    })
-
-    it('marks both overlapping drives', async () => {
-        await renderHome({ drives: overlappingDrives })
-
-        expect(screen.getAllByText('Overlaps another drive')).toHaveLength(2)
-    })
-
-    it('opens an overlapping drive for editing', async () => {
-        const { user } = await renderHome({ drives: overlappingDrives })
-
-        await user.press(getButton('2:30 – 3:30 PM, Tue, Jan 5 · Luis'))
-
-        expect(screen.getByRole('radio', { name: 'Luis' })).toBeChecked()
-    })
-
-    it('says how many changes wait while offline', async () => {
-        await renderHome(
-            { pending: { drives: [buildDrive()] } },
-            { isOffline: true },
-        )
-
-        expect(screen.getByText(/^1 change saved on this phone/)).toBeVisible()
-    })
-
-    it('drops the offline notice on reconnecting', async () => {
-        const { server } = await renderHome({}, { isOffline: true })
-        expect(screen.getByText('You’re offline')).toBeVisible()
-
-        server.setIsFailing(false)
-        await advanceTime(MS_PER_MINUTE)
-
-        expect(screen.queryByText('You’re offline')).toBeNull()
-    })
-
-    it('names a refused drive and the reason', async () => {
-        await renderHome({
-            refused: { drives: [buildDrive()], code: 'drive_limit' },
-        })
-
-        expect(
-            getButton(
-                'Drive on Jan 5, 10:00 AM, The family has reached its limit of 5,000 drives.',
-            ),
-        ).toBeVisible()
-    })
-
-    it('sends refused changes again', async () => {
-        const { user, server } = await renderHome({
-            refused: { drives: [buildDrive()], code: 'drive_limit' },
-        })
-
-        await user.press(getButton('Try again'))
-        await advanceTime(0)
-
-        expect(server.getSnapshot(SAM.familyId).drives).toHaveLength(1)
-    })
-})
-
-describe('recent drives', () => {
-    it('lists the three newest', async () => {
-        await renderHome({
-            drives: ['04', '07', '09', '10'].map((day) =>
-                buildDrive({ start: `2027-01-${day}T10:00-05:00` }),
-            ),
-        })
-
-        expect(
-            screen
-                .getAllByHintText('Opens the drive for editing')
-                .map((row) => row.props.accessibilityLabel),
-        ).toEqual([
-            'Today, 10:00 AM, Dana, 30 minutes',
-            'Yesterday, 10:00 AM, Dana, 30 minutes',
-            'Thu, Jan 7, 10:00 AM, Dana, 30 minutes',
-        ])
-    })
-
-    it('turns Today into Yesterday at midnight', async () => {
-        await renderHome(
-            { drives: [buildDrive({ start: '2027-01-10T10:00-05:00' })] },
-            { now: new Date('2027-01-10T23:59:30-05:00') },
-        )
-
-        await advanceTime(MS_PER_MINUTE)
-
-        expect(getButton(/^Yesterday, 10:00 AM/)).toBeVisible()
-    })
-
-    it('leads to the whole log', async () => {
-        const { user, getPathname } = await renderHome({
-            drives: [buildDrive()],
-        })
-
-        await user.press(getButton('See all'))
-
-        expect(getPathname()).toBe('/log')
-    })
-})
-
-describe('the ad', () => {
-    it('shows while nobody drives', async () => {
-        await renderHome()
-
-        expect(screen.getByText('Test ad')).toBeVisible()
-    })
-
-    it('is absent while another member drives', async () => {
-        await renderHome({ drives: [buildRunningDrive()], memberId: LUIS.id })
-
-        expect(screen.queryByText('Test ad')).toBeNull()
-    })
-
-    it('collapses when it fails to load', async () => {
-        await renderHome({}, { services: { AdBanner: FailingAdBanner } })
-
-        expect(screen.queryByText('Test ad')).toBeNull()
     })
 })

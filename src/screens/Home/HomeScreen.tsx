@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native'
+import { Divider } from 'react-native-paper'
+
 import { AdSlot } from '../../components/AdSlot'
 import { FamilyNotices } from '../../components/FamilyNotices'
 import { NoTeenState } from '../../components/NoTeenState'
@@ -6,8 +9,10 @@ import { TabHeader } from '../../components/TabHeader'
 import { calculateProgress } from '../../domain/progress'
 import type { Teen } from '../../domain/records'
 import { getCountedLog } from '../../domain/totals'
+import { useStartDrive } from '../../hooks/useStartDrive'
 import { useToday } from '../../hooks/useToday'
 import { useDrives, useSelectedTeen } from '../../store/hooks'
+import { GUTTER } from '../../theme/metrics'
 import { CategoryCards } from './CategoryCards'
 import { DriveControl } from './DriveControl'
 import { NextSteps } from './NextSteps'
@@ -40,14 +45,22 @@ function TeenHome({ teen }: TeenHomeProps) {
     const { isButtonPinned } = useHomeLayout()
     const log = getCountedLog(teen, useDrives(teen.id))
     const { subcategories, isGoalMet } = calculateProgress(log)
-    const driveControl = <DriveControl teenId={teen.id} />
+    const { startDrive, supervisorDialog } = useStartDrive()
+    const driveControl = <DriveControl teenId={teen.id} onStart={startDrive} />
 
     return (
         <>
             <ScreenLayout
                 isTab
                 header={<TabHeader />}
-                footer={isButtonPinned && driveControl}
+                footer={
+                    isButtonPinned && (
+                        <>
+                            <Divider bold style={styles.footerEdge} />
+                            {driveControl}
+                        </>
+                    )
+                }
             >
                 <SummaryCard log={log} today={today} />
                 <CategoryCards
@@ -63,6 +76,12 @@ function TeenHome({ teen }: TeenHomeProps) {
                 <RecentDrives log={log} today={today} />
             </ScreenLayout>
             <AdSlot />
+            {supervisorDialog}
         </>
     )
 }
+
+const styles = StyleSheet.create({
+    // Cancels the footer's padding, so that the content scrolls out of view at this line.
+    footerEdge: { marginHorizontal: -GUTTER, marginTop: -8, marginBottom: 2 },
+})

@@ -14,7 +14,7 @@ import type { UnsentRecord } from '../../store/unsentRecords'
 const MAX_ROW_COUNT = 3
 
 function getDriveHref({ id, status, deleted }: Drive): Href {
-    if (deleted) return '/recently-deleted'
+    if (deleted) return { pathname: '/recently-deleted' }
     const pathname = status === 'running' ? '/active-drive' : '/drive'
     return { pathname, params: { driveId: id } }
 }

@@ -40,8 +40,7 @@ export function SummaryCard({ log, today }: SummaryCardProps) {
         `${total.hoursText} ${ringCaption}`,
         `${text.headline} ${text.caption}`,
         [text.outlook, text.date].filter(Boolean).join(' '),
-        text.dateNote,
-        countedNote,
+        [text.dateNote, countedNote].filter(Boolean).join(' '),
     ]
         .filter(Boolean)
         .join('. ')

@@ -42,11 +42,11 @@ function describeEstimate(log: CountedLog, today: LocalDate): DateText {
         today,
     )
     if (finishDate === null) return { ...NO_DATE, outlook: message }
-    const notes = [holdingNote, message].filter((note) => note !== null)
+    const notes = [holdingNote, message && `${message}.`].filter(Boolean)
     return {
         outlook: isEarliest ? 'Finish at the earliest' : 'Estimated finish',
         date: formatLongDate(finishDate, today),
-        dateNote: notes.length > 0 ? notes.join('. ') : null,
+        dateNote: notes.length > 0 ? notes.join(' ') : null,
     }
 }
 

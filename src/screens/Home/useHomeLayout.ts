@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native'
 
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
+import { useHasLargeText } from '../../hooks/useHasLargeText'
 
 /** The window height, at the default text size, that fits the tallest cards above the button. */
 const MIN_INLINE_BUTTON_HEIGHT = 800
@@ -17,11 +17,12 @@ interface HomeLayout {
 
 export function useHomeLayout(): HomeLayout {
     const { width, height, fontScale } = useWindowDimensions()
+    const hasLargeText = useHasLargeText()
     // Smaller text does not shrink the rings.
     const scale = Math.max(1, fontScale)
     return {
         isButtonPinned: height / scale < MIN_INLINE_BUTTON_HEIGHT,
         isNarrow: width / scale < MIN_REGULAR_WIDTH,
-        hasLargeText: fontScale >= FIXED_LAYOUT_MAX_FONT_SCALE,
+        hasLargeText,
     }
 }

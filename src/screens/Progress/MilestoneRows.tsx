@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router'
 
+import { AppButton } from '../../components/AppButton'
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { RowGroup } from '../../components/RowGroup'
@@ -35,11 +36,23 @@ function describeHoldingPeriod(
     }
 }
 
-/** The two dates that decide when the teen can apply. */
+/** The two dates that decide when the teen can apply. Both need a goal. */
 export function MilestoneRows({ log, today }: MilestoneRowsProps) {
     const router = useRouter()
     const { hoursDate, message } = estimateFinish(log, today)
     const holdingPeriod = findHoldingPeriod(log, today)
+    const openGoal = () => {
+        router.navigate({ pathname: '/goal', params: { teenId: log.teen.id } })
+    }
+
+    if (log.goal.type === 'none')
+        return (
+            <AppButton
+                mode="contained-tonal"
+                label="Choose a goal"
+                onPress={openGoal}
+            />
+        )
     if (hoursDate === null && holdingPeriod === null) return null
 
     return (
@@ -60,12 +73,7 @@ export function MilestoneRows({ log, today }: MilestoneRowsProps) {
                     {...describeHoldingPeriod(holdingPeriod, today)}
                     leading={<IconAvatar icon="calendar-clock" />}
                     hasChevron
-                    onPress={() => {
-                        router.navigate({
-                            pathname: '/goal',
-                            params: { teenId: log.teen.id },
-                        })
-                    }}
+                    onPress={openGoal}
                 />
             )}
         </RowGroup>

@@ -17,6 +17,11 @@ function renderProgress(teen = {}, drives = []) {
     })
 }
 
+function setChartWidth(width) {
+    const chart = screen.getByRole('img', { name: /^Running total/ })
+    return fireEvent(chart, 'layout', { nativeEvent: { layout: { width } } })
+}
+
 describe('the headline', () => {
     it('gives the weekly hours that finish with the holding period', async () => {
         await renderProgress({
@@ -89,13 +94,7 @@ describe('the charts', () => {
     it('marks today on the time axis', async () => {
         await renderProgress({ permitDate: '2026-10-18', priorMinutes: 600 })
 
-        await fireEvent(
-            screen.getByRole('img', { name: /^Running total/ }),
-            'layout',
-            {
-                nativeEvent: { layout: { width: 320 } },
-            },
-        )
+        await setChartWidth(320)
 
         expect(screen.getByText('Today')).toBeVisible()
     })

@@ -39,6 +39,7 @@ function TeenProgress({ teen }: TeenProgressProps) {
     const today = useToday(teen.timeZone)
     const log = getCountedLog(teen, useDrives(teen.id))
     const { title, description } = buildHeadline(log, today)
+    const hasDrives = log.drives.length > 0
     const countedNote = describeCountedDifference(log)
 
     return (
@@ -54,12 +55,14 @@ function TeenProgress({ teen }: TeenProgressProps) {
                     <RunningTotalChart log={log} today={today} />
                 )}
             </Card>
-            {log.drives.length > 0 ? (
+            {hasDrives && (
                 <>
                     <WeeklyHoursCard log={log} today={today} />
                     <SupervisorCard log={log} />
                 </>
-            ) : (
+            )}
+            <MilestoneRows log={log} today={today} />
+            {!hasDrives && (
                 <EmptyState
                     icon="chart-bar"
                     title="No drives to chart yet"
@@ -74,7 +77,6 @@ function TeenProgress({ teen }: TeenProgressProps) {
                     />
                 </EmptyState>
             )}
-            <MilestoneRows log={log} today={today} />
             {countedNote !== null && (
                 <InfoNote
                     text={`The charts show counted hours. ${countedNote}`}

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card'
 import { formatHours } from '../../domain/formatDuration'
 import { sumBySupervisor } from '../../domain/supervisors'
 import type { CountedLog } from '../../domain/totals'
+import { useHasLargeText } from '../../hooks/useHasLargeText'
 import { useMembers } from '../../store/hooks'
 import { useAppTheme } from '../../theme/theme'
 
@@ -16,6 +17,7 @@ interface SupervisorCardProps {
 
 export function SupervisorCard({ log }: SupervisorCardProps) {
     const { colors } = useAppTheme()
+    const hasLargeText = useHasLargeText()
     const rows = sumBySupervisor(log, useMembers()).map(
         ({ supervisorId, name, counted }) => ({
             key: supervisorId,
@@ -47,7 +49,11 @@ export function SupervisorCard({ log }: SupervisorCardProps) {
                     aria-label={`${name}: ${formatHours(minutes)} hours`}
                     style={styles.row}
                 >
-                    <AppText style={styles.name}>{name}</AppText>
+                    <AppText
+                        style={hasLargeText ? styles.nameAboveBar : styles.name}
+                    >
+                        {name}
+                    </AppText>
                     <View style={styles.track}>
                         <View
                             style={[
@@ -70,7 +76,13 @@ export function SupervisorCard({ log }: SupervisorCardProps) {
 
 const styles = StyleSheet.create({
     card: { gap: 10 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 8,
+    },
+    nameAboveBar: { width: '100%' },
     name: { width: '34%' },
     track: { flex: 1 },
     bar: {

@@ -118,7 +118,7 @@ function WeekBar({ week, scaleMinutes }: WeekBarProps) {
                     />
                     <Rect
                         {...segmentProps}
-                        y={dayY}
+                        transform={`translate(0 ${dayY})`}
                         height={dayHeight}
                         fill={colors.dayBar}
                     />
