@@ -67,20 +67,19 @@ export function createDatabase(env: Env, logger: Logger) {
         runQueries: (orm: Orm) => Promise<Result>,
     ) {
         const client = await pool.connect()
-        let isTransactionOpen = true
         try {
             await client.query(beginStatement)
             const result = await runQueries(getOrm(client))
             await client.query(commitStatement)
-            isTransactionOpen = false
+            client.release()
             return result
         } catch (error) {
-            await client.query('rollback')
-            isTransactionOpen = false
+            const [rollback] = await Promise.allSettled([
+                client.query('rollback'),
+            ])
+            // true closes the connection, which also ends its transaction.
+            client.release(rollback.status === 'rejected')
             throw error
-        } finally {
-            // true closes the connection instead of reusing it.
-            client.release(isTransactionOpen)
         }
     }
 
