@@ -1,5 +1,16 @@
 import type { CountedDrive } from './countedDrive'
+import { getDriveTimes } from './driveTimes'
+import { formatTimeRange, formatWeekdayDate } from './formatDate'
 import { formatDuration } from './formatDuration'
+import type { Drive } from './records'
+
+/** "Thu, Jan 7, 2027, 7:00 – 7:30 PM", to identify a drive in a message. */
+export function formatDateAndTimes(
+    drive: Drive,
+    phoneTimeZone: string,
+): string {
+    return `${formatWeekdayDate(getDriveTimes(drive).date)}, ${formatTimeRange(drive, phoneTimeZone)}`
+}
 
 /** "1 h counted", "15 min counted as night" or both; null when the drive counts as logged. */
 export function describeCountedPart({

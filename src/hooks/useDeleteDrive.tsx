@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { AppDialog } from '../components/AppDialog'
 import { useSnackbar } from '../context/SnackbarProvider'
 import { useActions } from '../context/StoreProvider'
-import { getDriveTimes } from '../domain/driveTimes'
-import { formatTimeRange, formatWeekdayDate } from '../domain/formatDate'
+import { formatDateAndTimes } from '../domain/describeDrive'
 import type { Drive } from '../domain/records'
 import { usePhoneTimeZone } from './usePhoneTimeZone'
 
@@ -23,7 +22,6 @@ export function useDeleteDrive(onDeleted?: () => void): DriveDeletion {
     if (!drive) return { deleteDialog: null, confirmDelete: setDrive }
 
     const canRestore = drive.status === 'done'
-    const date = formatWeekdayDate(getDriveTimes(drive).date)
     const consequence = canRestore
         ? 'You can restore it from Recently deleted.'
         : 'It hasn’t ended, so it can’t be restored.'
@@ -47,7 +45,7 @@ export function useDeleteDrive(onDeleted?: () => void): DriveDeletion {
         deleteDialog: (
             <AppDialog
                 title="Delete this drive?"
-                message={`${date}, ${formatTimeRange(drive, phoneTimeZone)}. ${consequence}`}
+                message={`${formatDateAndTimes(drive, phoneTimeZone)}. ${consequence}`}
                 onDismiss={() => {
                     setDrive(null)
                 }}

@@ -44,6 +44,6 @@ export function DayHeader({ day, goal, today }: DayHeaderProps) {
 
 const styles = StyleSheet.create({
     header: { gap: 4, paddingHorizontal: 4, paddingTop: 12, paddingBottom: 8 },
-    row: { flexDirection: 'row', gap: 12 },
-    title: { flex: 1 },
+    row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+    title: { flexGrow: 1, flexShrink: 1 },
 })

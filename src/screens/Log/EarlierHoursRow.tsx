@@ -1,8 +1,10 @@
 import { useRouter } from 'expo-router'
+import { View } from 'react-native'
 
 import { Card } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
+import { SyncBadge } from '../../components/SyncBadge'
 import { formatDuration } from '../../domain/formatDuration'
 import type { Teen } from '../../domain/records'
 
@@ -27,6 +29,11 @@ export function EarlierHoursRow({ teen }: EarlierHoursRowProps) {
                 title="Earlier hours"
                 description={parts.filter(Boolean).join(' · ')}
                 leading={<IconAvatar icon="history" />}
+                trailing={
+                    <View>
+                        <SyncBadge kind="teens" id={teen.id} />
+                    </View>
+                }
                 hasChevron
                 onPress={() => {
                     router.navigate({

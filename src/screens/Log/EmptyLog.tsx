@@ -9,7 +9,7 @@ export function EmptyLog() {
         <EmptyState
             icon="book-open-variant"
             title="No drives yet"
-            description="Start a drive from Home, or add one you’ve already done."
+            description="Every drive that your family times or adds is listed here, ready to export."
         >
             <AppButton
                 mode="text"

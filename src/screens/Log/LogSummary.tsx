@@ -10,6 +10,7 @@ import { InfoNote } from '../../components/InfoNote'
 import { describeCountedDifference } from '../../domain/countingReasons'
 import { calculateProgress, type CategoryProgress } from '../../domain/progress'
 import type { CountedLog } from '../../domain/totals'
+import { useHasLargeText } from '../../hooks/useHasLargeText'
 import type { Tone } from '../../theme/theme'
 
 interface LogSummaryProps {
@@ -52,11 +53,12 @@ interface SummaryFigureProps {
 
 function SummaryFigure({ progress, tone }: SummaryFigureProps) {
     const { label, hoursText } = progress
+    const hasLargeText = useHasLargeText()
     return (
         <View
             accessible
             aria-label={`${label}, ${hoursText} hours`}
-            style={styles.figure}
+            style={[styles.figure, !hasLargeText && styles.equalWidth]}
         >
             <AppText variant="bodySmall" tone="muted" style={styles.label}>
                 {label}
@@ -76,7 +78,8 @@ const styles = StyleSheet.create({
         alignItems: 'flex-end',
         gap: 8,
     },
-    figure: { flexGrow: 1, minWidth: '28%', alignItems: 'center' },
+    figure: { flexGrow: 1, alignItems: 'center' },
+    equalWidth: { flexBasis: '30%' },
     label: { textAlign: 'center' },
     hours: { fontWeight: '500' },
 })

@@ -29,7 +29,7 @@ export function RefusedDrivesNotice({ teenId }: RefusedDrivesNoticeProps) {
             tone="error"
             icon="cloud-alert-outline"
             title={`${formatCount(refusedDrives.length, 'drive')} couldn’t sync`}
-            description="Saved on this phone only. The reason is shown below."
+            description="Saved on this phone only. See why below."
             actions={[{ label: 'Try again', onPress: retryDrives }]}
         />
     )

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     },
     content: { flex: 1, gap: 1 },
     footer: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-    deletion: { flex: 1, gap: 3, paddingVertical: 4 },
+    deletion: { flex: 1, gap: 3, paddingVertical: 6 },
     button: { marginRight: -10 },
 })

@@ -1,6 +1,4 @@
 import { NameAvatar } from '../../components/NameAvatar'
-import { useSnackbar } from '../../context/SnackbarProvider'
-import { useActions } from '../../context/StoreProvider'
 import { formatShortDate } from '../../domain/formatDate'
 import { formatCount } from '../../domain/formatDuration'
 import { resolveGoal } from '../../domain/goal'
@@ -14,20 +12,16 @@ import { DeletedRow } from './DeletedRow'
 interface DeletedTeenRowProps {
     teen: Teen
     today: LocalDate
+    onRestore: (teen: Teen) => void
 }
 
-export function DeletedTeenRow({ teen, today }: DeletedTeenRowProps) {
-    const actions = useActions()
-    const showSnackbar = useSnackbar()
+export function DeletedTeenRow({
+    teen,
+    today,
+    onRestore,
+}: DeletedTeenRowProps) {
     const drives = useDrives(teen.id)
     const removalDate = toLocalDate(teen.updatedAt, usePhoneTimeZone())
-
-    const restoreTeen = () => {
-        const result = actions.restoreTeen(teen.id)
-        showSnackbar(
-            result.isOk ? `${teen.name}’s log restored` : result.message,
-        )
-    }
 
     return (
         <DeletedRow
@@ -37,7 +31,9 @@ export function DeletedTeenRow({ teen, today }: DeletedTeenRowProps) {
             title={teen.name}
             description={`${resolveGoal(teen).name} · ${formatCount(drives.length, 'drive')}`}
             deletionText={`Removed ${formatShortDate(removalDate, today)}`}
-            onRestore={restoreTeen}
+            onRestore={() => {
+                onRestore(teen)
+            }}
         />
     )
 }

@@ -1,6 +1,5 @@
 import { AppDialog } from '../../components/AppDialog'
-import { getDriveTimes } from '../../domain/driveTimes'
-import { formatTimeRange, formatWeekdayDate } from '../../domain/formatDate'
+import { formatDateAndTimes } from '../../domain/describeDrive'
 import { findOverlappingDrive, OVERLAP_MESSAGE } from '../../domain/overlap'
 import type { Drive } from '../../domain/records'
 import { useNow } from '../../hooks/useNow'
@@ -25,7 +24,6 @@ export function OverlapDialog({ drive, onDismiss }: OverlapDialogProps) {
     )
     if (!otherDrive) return null
 
-    const date = formatWeekdayDate(getDriveTimes(otherDrive).date)
     const openAction = {
         label: 'Open that drive',
         onPress: () => {
@@ -37,7 +35,7 @@ export function OverlapDialog({ drive, onDismiss }: OverlapDialogProps) {
     return (
         <AppDialog
             title={OVERLAP_MESSAGE}
-            message={`The log has a drive on ${date}, ${formatTimeRange(otherDrive, phoneTimeZone)}. Change or delete it, then restore this one.`}
+            message={`The log has a drive on ${formatDateAndTimes(otherDrive, phoneTimeZone)}. Change or delete it, then restore this one.`}
             dismissLabel="Close"
             onDismiss={onDismiss}
             actions={otherDrive.status === 'done' ? [openAction] : []}

@@ -53,6 +53,35 @@ describe('drives', () => {
             { deleted: false },
         ])
     })
+
+    it('restores one drive on a double tap, although the next row moves up', async () => {
+        const { user } = await renderRecentlyDeleted({
+            drives: [
+                DELETED_DRIVE,
+                buildDrive({ start: '2027-01-06T10:00-05:00', deleted: true }),
+            ],
+        })
+
+        await user.press(getButton(/^Restore Tue, Jan 5/))
+        await user.press(getButton(/^Restore Wed, Jan 6/))
+
+        expect(getButton(/^Restore Wed, Jan 6/)).toBeVisible()
+    })
+
+    it('restores two drives in turn', async () => {
+        const { user } = await renderRecentlyDeleted({
+            drives: [
+                DELETED_DRIVE,
+                buildDrive({ start: '2027-01-06T10:00-05:00', deleted: true }),
+            ],
+        })
+
+        await user.press(getButton(/^Restore Tue, Jan 5/))
+        await advanceTime(1000)
+        await user.press(getButton(/^Restore Wed, Jan 6/))
+
+        expect(screen.getByText('Nothing to restore')).toBeVisible()
+    })
 })
 
 describe('a drive that would overlap', () => {

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -10,25 +9,20 @@ import { InfoNote } from '../../components/InfoNote'
 import { RowGroup } from '../../components/RowGroup'
 import { contentStyles, ScreenLayout } from '../../components/ScreenLayout'
 import { Section } from '../../components/Section'
-import { useSnackbar } from '../../context/SnackbarProvider'
-import { useActions } from '../../context/StoreProvider'
-import type { Drive } from '../../domain/records'
 import { useToday } from '../../hooks/useToday'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
 import { useDeletedDrives, useDeletedTeens } from '../../store/hooks'
 import { GUTTER, SECTION_GAP } from '../../theme/metrics'
 import { DeletedDriveRow } from './DeletedDriveRow'
 import { DeletedTeenRow } from './DeletedTeenRow'
-import { OverlapDialog } from './OverlapDialog'
+import { useRestore } from './useRestore'
 
 export function RecentlyDeletedScreen() {
-    const actions = useActions()
-    const showSnackbar = useSnackbar()
     const insets = useSafeAreaInsets()
     const teens = useDeletedTeens()
     const drives = useDeletedDrives()
     const today = useToday(usePhoneTimeZone())
-    const [blockedDrive, setBlockedDrive] = useState<Drive | null>(null)
+    const { restoreDrive, restoreTeen, overlapDialog } = useRestore()
     const header = <AppHeader title="Recently deleted" />
 
     if (teens.length === 0 && drives.length === 0) {
@@ -43,13 +37,6 @@ export function RecentlyDeletedScreen() {
         )
     }
 
-    const restoreDrive = (drive: Drive) => {
-        const result = actions.restoreDrive(drive.id)
-        if (result.isOk) showSnackbar('Drive restored')
-        else if (result.code === 'overlap') setBlockedDrive(drive)
-        else showSnackbar(result.message)
-    }
-
     const listHeader = (
         <View style={[contentStyles.column, styles.listHeader]}>
             <InfoNote text="These don’t count toward any total until you restore them." />
@@ -60,6 +47,7 @@ export function RecentlyDeletedScreen() {
                             <DeletedTeenRow
                                 key={teen.id}
                                 teen={teen}
+                                onRestore={restoreTeen}
                                 today={today}
                             />
                         ))}
@@ -99,14 +87,7 @@ export function RecentlyDeletedScreen() {
                     </View>
                 )}
             />
-            {blockedDrive && (
-                <OverlapDialog
-                    drive={blockedDrive}
-                    onDismiss={() => {
-                        setBlockedDrive(null)
-                    }}
-                />
-            )}
+            {overlapDialog}
         </ScreenLayout>
     )
 }
