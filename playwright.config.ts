@@ -21,6 +21,12 @@ export default defineConfig({
     },
     projects: [
         { name: 'bundle', testDir: 'e2e', testMatch: 'bundle.setup.ts' },
+        {
+            name: 'bench',
+            testDir: 'bench',
+            dependencies: ['bundle'],
+            timeout: 900_000,
+        },
         { name: 'e2e', testDir: 'e2e', dependencies: ['bundle'] },
         {
             name: 'screenshots',

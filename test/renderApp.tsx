@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
+import { Profiler } from 'react'
 
 import { createScenarioBackend, type Scenario } from '../dev/scenario'
 import { ServicesProvider } from '../src/context/ServicesProvider'
@@ -20,12 +21,20 @@ export async function advanceTime(durationMs: number) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
-async function mountRoutes(services: Services, path: string) {
+async function mountRoutes(
+    services: Services,
+    path: string,
+    onRender: () => void,
+) {
     const nowMs = Date.now()
     const rendering = renderRouter('./src/app', {
         initialUrl: path,
         wrapper: ({ children }) => (
-            <ServicesProvider services={services}>{children}</ServicesProvider>
+            <Profiler id="app" onRender={onRender}>
+                <ServicesProvider services={services}>
+                    {children}
+                </ServicesProvider>
+            </Profiler>
         ),
     })
     // renderRouter installs new fake timers, which resets the clock.
@@ -48,19 +57,22 @@ export async function renderApp<Overrides extends Partial<Services>>({
     jest.useFakeTimers({ now })
     const backend = createScenarioBackend(scenario)
     const services = createFakeServices({ ...backend.services, ...overrides })
-    let router = await mountRoutes(services, path)
+    const onRender = jest.fn()
+    let router = await mountRoutes(services, path, onRender)
 
     return {
         user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }),
         services,
         server: backend.server,
         storage: backend.storage,
+        /** Called each time React commits any part of the app. */
+        onRender,
         getPathname: () => router.getPathname(),
         /** Kills the app and opens it again, at `restartTime`, on the same storage and server. */
         restartApp: async (restartTime = new Date()) => {
             await router.unmount()
             jest.setSystemTime(restartTime)
-            router = await mountRoutes(services, '/')
+            router = await mountRoutes(services, '/', onRender)
         },
     }
 }

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { buildPhoneSeed, RILEY, SAM } from '../../dev/demoFamily'
 import { renderApp } from '../../test/renderApp'
+import { openTab } from '../../test/userSteps'
 
 describe('launch', () => {
     it('opens Welcome on a fresh install', async () => {
@@ -38,7 +39,7 @@ describe('tabs and drawer', () => {
             seed: buildPhoneSeed(),
         })
 
-        await user.press(screen.getByRole('tab', { name: label }))
+        await openTab(user, label)
 
         expect(getPathname()).toBe(expectedPath)
     })
