@@ -15,7 +15,9 @@ import { captureScenario, LONG_NAME, NOW } from './captureScenario'
 
 const path = '/family'
 const seed = buildDemoSeed(NOW)
-const lastAdultSeed = buildDemoSeed(NOW, { members: [DANA, GRANDPA_JOE] })
+const lastAdultSeed = buildDemoSeed(NOW, {
+    members: [DANA, { ...LUIS, hasDevice: false }, GRANDPA_JOE],
+})
 const SAMMY = buildMember({
     id: '00000000-0000-4000-8000-00000000a004',
     name: 'Sammy',
@@ -147,6 +149,7 @@ captureScenario(
             memberId: SAMMY.id,
             members: [
                 DANA,
+                GRANDPA_JOE,
                 SAMMY,
                 { ...LUIS, name: LONG_NAME, joinedAt: NOW.toISOString() },
             ],

@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native'
-import { ActivityIndicator, Icon, TouchableRipple } from 'react-native-paper'
+import { ActivityIndicator, Icon } from 'react-native-paper'
 
 import type { IconName } from '../theme/icons'
-import { MIN_TARGET_SIZE } from '../theme/metrics'
 import { useToneColors, type Tone } from '../theme/theme'
-import { AppText } from './AppText'
+import { OptionRow } from './OptionRow'
 
 interface ActionRowProps {
     icon: IconName
@@ -24,33 +22,19 @@ export function ActionRow({
 }: ActionRowProps) {
     const { text } = useToneColors(tone)
     return (
-        <TouchableRipple
+        <OptionRow
             role="button"
-            aria-label={label}
             aria-busy={isBusy}
-            onPress={onPress}
-        >
-            <View style={styles.row}>
-                {isBusy ? (
+            leading={
+                isBusy ? (
                     <ActivityIndicator size={24} />
                 ) : (
                     <Icon source={icon} size={24} color={text} />
-                )}
-                <AppText variant="bodyLarge" tone={tone} style={styles.label}>
-                    {label}
-                </AppText>
-            </View>
-        </TouchableRipple>
+                )
+            }
+            label={label}
+            tone={tone}
+            onPress={onPress}
+        />
     )
 }
-
-const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: MIN_TARGET_SIZE,
-        paddingVertical: 6,
-    },
-    label: { flex: 1 },
-})

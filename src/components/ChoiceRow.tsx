@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native'
-import { Icon, TouchableRipple } from 'react-native-paper'
+import { Icon } from 'react-native-paper'
 
-import { MIN_TARGET_SIZE } from '../theme/metrics'
 import { useAppTheme } from '../theme/theme'
-import { AppText } from './AppText'
+import { OptionRow } from './OptionRow'
 
 interface ChoiceRowProps {
     label: string
@@ -21,38 +19,19 @@ export function ChoiceRow({
 }: ChoiceRowProps) {
     const { colors } = useAppTheme()
     return (
-        <TouchableRipple
+        <OptionRow
             role="radio"
-            aria-label={description ? `${label}, ${description}` : label}
             aria-checked={isSelected}
-            onPress={onPress}
-        >
-            <View style={styles.row}>
+            leading={
                 <Icon
                     source={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
                     size={24}
                     color={isSelected ? colors.primary : colors.outline}
                 />
-                <View style={styles.text}>
-                    <AppText variant="bodyLarge">{label}</AppText>
-                    {description ? (
-                        <AppText variant="bodySmall" tone="muted">
-                            {description}
-                        </AppText>
-                    ) : null}
-                </View>
-            </View>
-        </TouchableRipple>
+            }
+            label={label}
+            description={description}
+            onPress={onPress}
+        />
     )
 }
-
-const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: MIN_TARGET_SIZE,
-        paddingVertical: 6,
-    },
-    text: { flex: 1 },
-})
