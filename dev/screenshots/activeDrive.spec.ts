@@ -125,7 +125,7 @@ captureScenario('active-drive-menu', sunsetDrive, (page) =>
 
 captureScenario('active-drive-discard', sunsetDrive, async (page) => {
     await pressButton(page, 'More options')
-    await page.getByRole('menuitem', { name: 'Discard drive' }).click()
+    await pressButton(page, 'Discard drive')
 })
 
 captureScenario('active-drive-supervisor', sunsetDrive, (page) =>

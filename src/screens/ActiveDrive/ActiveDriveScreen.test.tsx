@@ -214,9 +214,7 @@ describe('ending', () => {
     it('discards from the menu after a confirmation', async () => {
         const { user, listSyncedDrives } = await openTimer('14:00', '14:30')
         await user.press(getButton('More options'))
-        await user.press(
-            await screen.findByRole('menuitem', { name: 'Discard drive' }),
-        )
+        await user.press(getButton('Discard drive'))
 
         await user.press(getButton('Discard'))
 

@@ -1,6 +1,8 @@
 import { useState } from 'react'
-import { Menu } from 'react-native-paper'
+import { View } from 'react-native'
 
+import { ActionRow } from '../../components/ActionRow'
+import { AppDialog } from '../../components/AppDialog'
 import { HeaderAction } from '../../components/HeaderAction'
 import { useOpenDrive } from '../../hooks/useOpenDrive'
 
@@ -9,6 +11,7 @@ interface TripMenuProps {
     onDiscard: () => void
 }
 
+/** A dialog, because the items of Paper's Menu cannot wrap large text. */
 export function TripMenu({ driveId, onDiscard }: TripMenuProps) {
     const openDrive = useOpenDrive()
     const [isOpen, setIsOpen] = useState(false)
@@ -17,38 +20,37 @@ export function TripMenu({ driveId, onDiscard }: TripMenuProps) {
     }
 
     return (
-        <Menu
-            visible={isOpen}
-            onDismiss={closeMenu}
-            anchorPosition="bottom"
-            anchor={
-                <HeaderAction
-                    icon="dots-vertical"
-                    label="More options"
-                    onPress={() => {
-                        setIsOpen(true)
-                    }}
-                />
-            }
-        >
-            <Menu.Item
-                leadingIcon="clock-edit-outline"
-                title="End at an earlier time"
-                accessibilityLabel="End at an earlier time"
+        <>
+            <HeaderAction
+                icon="dots-vertical"
+                label="More options"
                 onPress={() => {
-                    closeMenu()
-                    openDrive(driveId)
+                    setIsOpen(true)
                 }}
             />
-            <Menu.Item
-                leadingIcon="trash-can-outline"
-                title="Discard drive"
-                accessibilityLabel="Discard drive"
-                onPress={() => {
-                    closeMenu()
-                    onDiscard()
-                }}
-            />
-        </Menu>
+            {isOpen && (
+                <AppDialog title="This drive" onDismiss={closeMenu}>
+                    <View>
+                        <ActionRow
+                            icon="clock-edit-outline"
+                            label="Set end time"
+                            onPress={() => {
+                                closeMenu()
+                                openDrive(driveId)
+                            }}
+                        />
+                        <ActionRow
+                            tone="error"
+                            icon="trash-can-outline"
+                            label="Discard drive"
+                            onPress={() => {
+                                closeMenu()
+                                onDiscard()
+                            }}
+                        />
+                    </View>
+                </AppDialog>
+            )}
+        </>
     )
 }

@@ -30,6 +30,17 @@ describe('a forgotten timer', () => {
         expect(screen.getByText('Check the end time')).toBeOnTheScreen()
     })
 
+    it('ends at an earlier time from the menu', async () => {
+        const { user, listSyncedDrives } = await openTimer('14:00', '16:00')
+        await user.press(getButton('More options'))
+        await user.press(getButton('Set end time'))
+
+        await pickDateTime(user, 'End', '14:25')
+        await user.press(getButton('Save'))
+
+        expect(await listSyncedDrives()).toMatchObject([{ minutes: 25 }])
+    })
+
     it('offers no End past 12 hours', async () => {
         await openTimer('05:00', '18:00')
 

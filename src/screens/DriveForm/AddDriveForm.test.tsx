@@ -10,9 +10,9 @@ import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
 const DRIVE = buildDrive({ start: '2027-01-10T10:00-05:00', minutes: 30 })
 
 async function openAddDrive(options = {}) {
-    const app = await renderAppWithOtherPhone(options)
-    await app.user.press(getButton('Add drive'))
-    return app
+    const view = await renderAppWithOtherPhone(options)
+    await view.user.press(getButton('Add drive'))
+    return view
 }
 
 async function pickValues(user, valuesByLabel) {

@@ -9,11 +9,11 @@ import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
 const DRIVE = buildDrive({ start: '2027-01-10T10:00-05:00', minutes: 30 })
 
 async function openEditDrive(seed = {}) {
-    const app = await renderAppWithOtherPhone({
+    const view = await renderAppWithOtherPhone({
         seed: { drives: [DRIVE], ...seed },
     })
-    await app.user.press(getDriveRow())
-    return app
+    await view.user.press(getDriveRow())
+    return view
 }
 
 describe('Edit drive', () => {
