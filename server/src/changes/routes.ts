@@ -4,7 +4,8 @@ import { describeResponses } from '../http/routeParts.ts'
 import { changeSetSchema, changesQuerySchema } from './schemas.ts'
 
 export const getChangesRoute = createRoute({
-    ...familyAccess,
+    security: familyAccess.security,
+    parameters: familyAccess.parameters,
     method: 'get',
     path: '/families/{id}/changes',
     operationId: 'getChanges',

@@ -42,6 +42,17 @@ function parseCredentials(c: Context): Credentials {
     return { familyId, deviceHash }
 }
 
+export function parsePathCredentials(c: Context) {
+    const credentials = parseCredentials(c)
+    if (c.req.param('id') !== credentials.familyId) {
+        throw new ApiError(
+            'unknown_device',
+            'The family ID in the path differs from X-Family-Id.',
+        )
+    }
+    return credentials
+}
+
 interface MemberEnv {
     Variables: { credentials: Credentials }
 }
@@ -52,14 +63,7 @@ const requireCredentials = defineMiddleware<MemberEnv>((c, next) => {
 })
 
 const requirePathCredentials = defineMiddleware<MemberEnv>((c, next) => {
-    const credentials = parseCredentials(c)
-    if (c.req.param('id') !== credentials.familyId) {
-        throw new ApiError(
-            'unknown_device',
-            'The family ID in the path differs from X-Family-Id.',
-        )
-    }
-    c.set('credentials', credentials)
+    c.set('credentials', parsePathCredentials(c))
     return next()
 })
 
