@@ -3,6 +3,7 @@ import {
     attachDevicePosition,
     createRunningDrive,
     endRunningDrive,
+    getLastEditTime,
     isLongDrive,
 } from './drive'
 import { formatTimeRange } from './formatDate'
@@ -136,4 +137,16 @@ describe('isLongDrive', () => {
     ])('answers %i minutes with %s', (minutes, expected) => {
         expect(isLongDrive(buildDrive({ minutes }))).toBe(expected)
     })
+})
+
+describe('getLastEditTime', () => {
+    it.each([
+        ['2027-01-05T15:00:00.001Z', '2027-01-05T15:30:00.000Z'],
+        ['2027-01-06T09:00:00.000Z', '2027-01-06T09:00:00.000Z'],
+    ])(
+        'dates a drive that ended at 15:30 and is stamped %s to %s',
+        (updatedAt, expected) => {
+            expect(getLastEditTime(buildDrive({ updatedAt }))).toBe(expected)
+        },
+    )
 })

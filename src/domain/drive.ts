@@ -66,6 +66,11 @@ export function isOverdue(drive: Drive, now: Date): boolean {
     )
 }
 
+/** When an ended drive was last edited. An End by another member has a timestamp before the end. */
+export function getLastEditTime({ end, updatedAt }: Drive): string {
+    return end !== null && end > updatedAt ? end : updatedAt
+}
+
 /** A running drive that starts at `now`, with the teen's fallback position. */
 export function createRunningDrive(options: NewDriveOptions): Drive {
     const { id, teen, drives, supervisorId, createdBy, now, conditions } =

@@ -3,8 +3,14 @@ import {
     buildTeen,
     FAMILY_ID,
     MEMBER_ID,
+    TEEN_ID,
 } from '../../test/builders'
-import { createTestFamily, LEE_ID, openTestClient } from '../../test/testClient'
+import {
+    createClock,
+    createTestFamily,
+    LEE_ID,
+    openTestClient,
+} from '../../test/testClient'
 import {
     selectLinkableTeens,
     selectNewlyJoinedMembers,
@@ -129,6 +135,22 @@ describe('a joining teen', () => {
             { name: 'Alex' },
             { name: 'Sam' },
         ])
+    })
+
+    it('does not erase earlier hours that an adult saved offline', async () => {
+        const { family, phone } = await openNewPhone()
+        const dana = await family.openPhone(
+            {},
+            createClock('2026-10-02T12:00Z'),
+        )
+        dana.actions.updateTeen(TEEN_ID, { priorMinutes: 1320 })
+        await phone.actions.joinFamily({ ...PAT, name: 'Sam', role: 'teen' })
+        await phone.pullChanges()
+        await phone.pushOutbox()
+
+        await dana.syncOnce()
+
+        expect(selectSelectedTeen(dana.getState()).priorMinutes).toBe(1320)
     })
 })
 

@@ -82,6 +82,23 @@ describe('removing a member', () => {
         expect(phone.getState().session.code).toBe('RSTAAA')
     })
 
+    it('locks out a member who left just before the removal', async () => {
+        const family = createTestFamily()
+        const phone = await family.openPhone()
+        const lee = await family.openLeePhone()
+        await lee.actions.leaveFamily()
+
+        await phone.actions.removeMember(LEE_ID)
+
+        expect(
+            await lee.actions.joinFamily({
+                code: 'KWRTBM',
+                name: 'Lee',
+                role: 'adult',
+            }),
+        ).toMatchObject({ code: 'code_not_found' })
+    })
+
     it('works for a supervisor who has not been sent yet', async () => {
         const phone = await createTestFamily().openPhone()
         const { memberId } = phone.actions.addSupervisor('Pat')

@@ -88,6 +88,16 @@ export function createOnlineActions(context: OnlineActionContext) {
         return { isOk: true }
     }
 
+    async function removeMember(memberId: string) {
+        const { code } = getSession()
+        const api = createApi(context)
+        const result = await api.removeMember(memberId)
+        // The server keeps the code for a member who has just left, but that member knows it.
+        return result.isOk && result.data.code === code
+            ? api.replaceCode()
+            : result
+    }
+
     async function endOwnAccess(
         session: Session,
         send: () => Promise<ApiResult<unknown>>,
@@ -152,7 +162,7 @@ export function createOnlineActions(context: OnlineActionContext) {
         deleteFamily: shareConcurrentCalls(deleteFamily),
         /** Also replaces the code. */
         removeMember: shareConcurrentCalls((memberId: string) =>
-            changeCode(() => createApi(context).removeMember(memberId)),
+            changeCode(() => removeMember(memberId)),
         ),
         replaceCode: shareConcurrentCalls(() =>
             changeCode(createApi(context).replaceCode),

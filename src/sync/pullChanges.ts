@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow'
 
 import type { ChangeSet } from '../api/apiClient'
 import type { ApiFailure } from '../api/sendRequest'
-import { saveRecord } from '../store/actions/actionContext'
+import { saveLowPriorityChange } from '../store/actions/actionContext'
 import type { Store } from '../store/createStore'
 import { RECORD_KINDS } from '../store/recordKinds'
 import {
@@ -85,7 +85,7 @@ function applyChangeSet(
     const teenToLink =
         session.isFirstSyncPending && selectTeenToLink(store.getState())
     if (teenToLink)
-        saveRecord(context, 'teens', {
+        saveLowPriorityChange(context, 'teens', {
             ...teenToLink,
             memberId: session.memberId,
         })

@@ -49,17 +49,40 @@ export function queueRecord<Kind extends RecordKind>(
     store.commitChange({ records: { [kind]: [update] } })
 }
 
-/** Queues `record` as the newest version, unless it equals the visible one. */
+/** Queues `record` as the version after the visible one, unless the two are equal. */
+function queueNextVersion<Kind extends RecordKind>(
+    store: Store,
+    kind: Kind,
+    record: RecordTypes[Kind],
+    editedAtMs: number,
+): void {
+    const state = store.getState()
+    const previous = getRecord(state, kind, record.id)
+    if (shallow(record, previous)) return
+    const timestamp = createTimestamp(editedAtMs, previous)
+    const { memberId } = requireSession(state)
+    const author = kind === 'drives' ? { updatedBy: memberId } : null
+    queueRecord(store, kind, { ...withTimestamp(record, timestamp), ...author })
+}
+
+/** Saves a user's edit, stamped with this phone's estimate of the server's time. */
 export function saveRecord<Kind extends RecordKind>(
     { store, getNowMs }: Pick<ActionContext, 'store' | 'getNowMs'>,
     kind: Kind,
     record: RecordTypes[Kind],
 ): void {
-    const state = store.getState()
-    const previous = getRecord(state, kind, record.id)
-    if (shallow(record, previous)) return
-    const { clockOffsetMs, memberId } = requireSession(state)
-    const timestamp = createTimestamp(getNowMs() + clockOffsetMs, previous)
-    const author = kind === 'drives' ? { updatedBy: memberId } : null
-    queueRecord(store, kind, { ...withTimestamp(record, timestamp), ...author })
+    const { clockOffsetMs } = requireSession(store.getState())
+    queueNextVersion(store, kind, record, getNowMs() + clockOffsetMs)
+}
+
+/**
+ * Saves a change to an existing record that must lose to any edit this phone has not seen.
+ * It is stamped only 1 ms after the version that it replaces.
+ */
+export function saveLowPriorityChange<Kind extends RecordKind>(
+    { store }: Pick<ActionContext, 'store'>,
+    kind: Kind,
+    record: RecordTypes[Kind],
+): void {
+    queueNextVersion(store, kind, record, 0)
 }

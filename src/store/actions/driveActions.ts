@@ -19,7 +19,12 @@ import {
     selectOccupyingDrives,
 } from '../selectors'
 import type { AppState } from '../state'
-import { requireRecord, saveRecord, type ActionContext } from './actionContext'
+import {
+    requireRecord,
+    saveLowPriorityChange,
+    saveRecord,
+    type ActionContext,
+} from './actionContext'
 
 export interface SaveDriveInput {
     /** The drive that the form opened with: a stored one or the result of `createDriveDraft`. */
@@ -52,6 +57,21 @@ export function getNewDriveOptions(
         createdBy: requireSession(state).memberId,
         now: new Date(getNowMs()),
     }
+}
+
+/**
+ * Saves `drive` as ended and not deleted. A phone that missed the starter's End still shows the
+ * timer running, so ending another member's drive must not replace that End with a later one.
+ */
+export function saveEndedDrive(context: ActionContext, drive: Drive): void {
+    const state = context.store.getState()
+    const isEndingForOtherMember =
+        getRecord(state, 'drives', drive.id)?.status === 'running' &&
+        drive.createdBy !== requireSession(state).memberId
+    const saveDrive = isEndingForOtherMember
+        ? saveLowPriorityChange
+        : saveRecord
+    saveDrive(context, 'drives', { ...drive, deleted: false })
 }
 
 export function createDriveActions(context: ActionContext) {
@@ -102,7 +122,7 @@ export function createDriveActions(context: ActionContext) {
                 const [message = ''] = Object.values<string>({ ...errors })
                 return { ...createFailure('invalid_values', message), errors }
             }
-            saveRecord(context, 'drives', { ...drive, deleted: false })
+            saveEndedDrive(context, drive)
             return {
                 isOk: true,
                 drive: requireRecord(getState(), 'drives', drive.id),

@@ -6,7 +6,12 @@ import { isSameName } from '../../domain/textInput'
 import { createFailure, type ActionResult } from '../actionResult'
 import { getRecord } from '../recordUpdates'
 import { requireSession, selectRunningDrive, selectTeens } from '../selectors'
-import { requireRecord, saveRecord, type ActionContext } from './actionContext'
+import {
+    requireRecord,
+    saveLowPriorityChange,
+    saveRecord,
+    type ActionContext,
+} from './actionContext'
 import { createTeen } from './newRecords'
 
 /** The goal, the permit date and the earlier hours. */
@@ -84,13 +89,22 @@ export function createTeenActions(context: ActionContext) {
             saveRecord(context, 'teens', teen)
         },
 
-        /** Makes this log the member's only one. Null unlinks it. */
+        /**
+         * Makes this log the member's only one. Null unlinks it. A goal or earlier hours saved
+         * offline on another phone matter more than a link, which is asked for again.
+         */
         linkTeen: (teenId: string, memberId: string | null): void => {
             for (const teen of getState().lists.teens) {
                 if (teen.id === teenId) {
-                    saveRecord(context, 'teens', { ...teen, memberId })
+                    saveLowPriorityChange(context, 'teens', {
+                        ...teen,
+                        memberId,
+                    })
                 } else if (teen.memberId === memberId) {
-                    saveRecord(context, 'teens', { ...teen, memberId: null })
+                    saveLowPriorityChange(context, 'teens', {
+                        ...teen,
+                        memberId: null,
+                    })
                 }
             }
             if (memberId === requireSession(getState()).memberId) {

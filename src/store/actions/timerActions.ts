@@ -13,14 +13,17 @@ import {
     selectEarlierTripDrives,
     selectRunningDrive,
 } from '../selectors'
-import { createTimestamp } from '../versions'
 import {
-    queueRecord,
     requireRecord,
+    saveLowPriorityChange,
     saveRecord,
     type ActionContext,
 } from './actionContext'
-import { findDriveLimitFailure, getNewDriveOptions } from './driveActions'
+import {
+    findDriveLimitFailure,
+    getNewDriveOptions,
+    saveEndedDrive,
+} from './driveActions'
 
 export type RunningDriveChanges = Partial<
     Conditions & Pick<Drive, 'supervisorId'>
@@ -46,12 +49,11 @@ export function createTimerActions(context: ActionContext) {
     function attachPosition(driveId: string, position: Position | null) {
         const drive = getRecord(getState(), 'drives', driveId)
         if (!position || !drive || drive.deleted) return
-        // The smallest step in time, so that an edit on another phone wins over it.
-        const updatedAt = createTimestamp(0, drive)
-        queueRecord(store, 'drives', {
-            ...attachDevicePosition(drive, position),
-            updatedAt,
-        })
+        saveLowPriorityChange(
+            context,
+            'drives',
+            attachDevicePosition(drive, position),
+        )
     }
 
     function startTimer(
@@ -82,7 +84,7 @@ export function createTimerActions(context: ActionContext) {
     function stopTimer(drive: Drive) {
         const result = endRunningDrive(drive, new Date(getNowMs()))
         if (result.outcome === 'ended' && drive.status === 'running') {
-            saveRecord(context, 'drives', { ...result.drive, deleted: false })
+            saveEndedDrive(context, result.drive)
         }
         return result.outcome
     }
