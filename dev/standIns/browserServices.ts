@@ -81,6 +81,7 @@ export function createBrowserServices(
             document.body.style.backgroundColor = color
             return Promise.resolve()
         },
+        moveScreenReaderFocus: () => undefined,
         getPalette: getBrandPalette,
         KeepAwake: () => null,
         DateTimePicker: BrowserDateTimePicker,

@@ -3,6 +3,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
+import { DialogProvider } from '../context/DialogProvider'
+import { PhoneTimeZoneProvider } from '../context/PhoneTimeZoneProvider'
 import { SnackbarProvider } from '../context/SnackbarProvider'
 import { StoreProvider } from '../context/StoreProvider'
 import { ThemeProvider } from '../context/ThemeProvider'
@@ -21,10 +23,7 @@ export default function RootLayout() {
                         <ThemeProvider>
                             <StorageGate>
                                 <CrashBoundary>
-                                    <SnackbarProvider>
-                                        <RootStack />
-                                        <BackgroundEffects />
-                                    </SnackbarProvider>
+                                    <AppContent />
                                 </CrashBoundary>
                             </StorageGate>
                         </ThemeProvider>
@@ -32,6 +31,19 @@ export default function RootLayout() {
                 </KeyboardProvider>
             </SafeAreaProvider>
         </GestureHandlerRootView>
+    )
+}
+
+function AppContent() {
+    return (
+        <PhoneTimeZoneProvider>
+            <SnackbarProvider>
+                <DialogProvider>
+                    <RootStack />
+                    <BackgroundEffects />
+                </DialogProvider>
+            </SnackbarProvider>
+        </PhoneTimeZoneProvider>
     )
 }
 

@@ -5,7 +5,7 @@ import type { IconName } from '../theme/icons'
 import { FIXED_LAYOUT_MAX_FONT_SCALE, MIN_TARGET_SIZE } from '../theme/metrics'
 import { useAppTheme } from '../theme/theme'
 
-const LARGE_ICON_SIZE = 26
+const ICON_SIZES = { medium: 20, large: 26 }
 
 interface AppButtonProps extends Omit<ButtonProps, 'children' | 'icon'> {
     label: string
@@ -33,15 +33,10 @@ export function AppButton({
         <Button
             mode={mode}
             icon={
-                icon && size === 'large'
-                    ? ({ color }) => (
-                          <Icon
-                              source={icon}
-                              size={LARGE_ICON_SIZE}
-                              color={color}
-                          />
-                      )
-                    : icon
+                icon &&
+                (({ color }) => (
+                    <Icon source={icon} size={ICON_SIZES[size]} color={color} />
+                ))
             }
             // Without it, the accessible name includes the icon's glyph.
             accessibilityLabel={label}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 import { Text, type TextProps } from 'react-native-paper'
 
+import { MAX_FONT_SCALE } from '../theme/metrics'
 import { useToneColors, type Tone } from '../theme/theme'
 
 interface AppTextProps extends Omit<TextProps<never>, 'ref'> {
@@ -18,7 +19,7 @@ export function AppText({
     return (
         <Text
             variant={variant}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={[styles.text, { color: text }, style]}
             {...textProps}
         />

@@ -18,10 +18,10 @@ import { useHasLargeText } from '../hooks/useHasLargeText'
 import { useOpenDrive } from '../hooks/useOpenDrive'
 import { usePhoneTimeZone } from '../hooks/usePhoneTimeZone'
 import { useMembers, useSyncStatus } from '../store/hooks'
-import { GUTTER } from '../theme/metrics'
 import { AppText } from './AppText'
 import { Badge } from './Badge'
 import { DriveIcon } from './DriveIcon'
+import { rowStyles } from './rowStyles'
 import { getSyncLabel, SyncBadge } from './SyncBadge'
 
 interface DriveRowProps extends Pick<
@@ -84,7 +84,7 @@ export function DriveRow({
             }}
             {...accessibilityProps}
         >
-            <View style={styles.row}>
+            <View style={[rowStyles.row, styles.row]}>
                 <DriveIcon drive={drive} />
                 <View style={styles.content}>
                     <View style={!hasLargeText && styles.columns}>
@@ -150,14 +150,7 @@ function DriveDurations({ drive, isStacked }: DriveDurationsProps) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: 62,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-    },
+    row: { minHeight: 62 },
     content: { flex: 1, gap: 2 },
     columns: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     textColumn: { flex: 1 },

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { Icon, TouchableRipple } from 'react-native-paper'
 
-import { GUTTER } from '../theme/metrics'
 import { useAppTheme, type Tone } from '../theme/theme'
 import { AppText } from './AppText'
+import { rowStyles } from './rowStyles'
 
 interface ListRowProps extends Pick<
     ViewProps,
@@ -39,9 +39,9 @@ export function ListRow({
     const isDescriptionText = typeof description === 'string'
 
     const content = (
-        <View style={styles.row}>
+        <View style={[rowStyles.row, styles.row]}>
             {leading}
-            <View style={styles.text}>
+            <View style={[rowStyles.text, styles.text]}>
                 <AppText variant="titleMedium" tone={titleTone}>
                     {title}
                 </AppText>
@@ -78,13 +78,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: 60,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-    },
-    text: { flex: 1, gap: 1 },
+    row: { minHeight: 60 },
+    text: { gap: 1 },
 })

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
-import { MIN_TARGET_SIZE } from '../theme/metrics'
 import type { Tone } from '../theme/theme'
 import { AppText } from './AppText'
+import { rowStyles } from './rowStyles'
 
 interface OptionRowProps extends Pick<
     ViewProps,
@@ -30,9 +30,9 @@ export function OptionRow({
             aria-label={description ? `${label}, ${description}` : label}
             {...rippleProps}
         >
-            <View style={styles.row}>
+            <View style={[rowStyles.row, styles.row]}>
                 {leading}
-                <View style={styles.text}>
+                <View style={rowStyles.text}>
                     <AppText variant="bodyLarge" tone={tone}>
                         {label}
                     </AppText>
@@ -48,12 +48,5 @@ export function OptionRow({
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: MIN_TARGET_SIZE,
-        paddingVertical: 6,
-    },
-    text: { flex: 1 },
+    row: { paddingHorizontal: 0, paddingVertical: 6 },
 })

@@ -17,9 +17,8 @@ interface RouteTeenProps {
 /** Renders `Content` for the route's `teenId`, which defaults to the selected teen. */
 export function RouteTeen({ title, Content }: RouteTeenProps) {
     const selectedTeen = useSelectedTeen()
-    const { teenId = selectedTeen?.id } = useLocalSearchParams<{
-        teenId?: string
-    }>()
+    const params = useLocalSearchParams<{ teenId?: string }>()
+    const teenId = params.teenId ?? selectedTeen?.id
     const teen = useTeens().find(({ id }) => id === teenId)
     if (teen) return <Content key={teen.id} teen={teen} />
 

@@ -5,13 +5,10 @@ import { Icon, TouchableRipple } from 'react-native-paper'
 import { formatElapsed } from '../domain/formatDuration'
 import { useTripElapsedMs, useTrips, type Trip } from '../hooks/useTrips'
 import { useTeen } from '../store/hooks'
-import {
-    FIXED_LAYOUT_MAX_FONT_SCALE,
-    GUTTER,
-    MIN_TARGET_SIZE,
-} from '../theme/metrics'
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../theme/metrics'
 import { useToneColors } from '../theme/theme'
 import { AppText } from './AppText'
+import { rowStyles } from './rowStyles'
 
 /** A bar for each running drive or break, which leads back to Active drive. */
 export function RunningDriveBar() {
@@ -40,7 +37,7 @@ function TripBar({ trip }: TripBarProps) {
             }}
             style={{ backgroundColor: container }}
         >
-            <View style={styles.row}>
+            <View style={[rowStyles.row, styles.row]}>
                 <Icon
                     source={trip.runningDrive ? 'steering' : 'pause'}
                     size={22}
@@ -50,7 +47,7 @@ function TripBar({ trip }: TripBarProps) {
                     variant="titleSmall"
                     numberOfLines={2}
                     maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-                    style={[styles.status, { color: onContainer }]}
+                    style={[rowStyles.text, { color: onContainer }]}
                 >
                     {teenName} {status}
                 </AppText>
@@ -76,13 +73,5 @@ function TripBarTimer({ trip }: TripBarProps) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 10,
-        minHeight: MIN_TARGET_SIZE,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 4,
-    },
-    status: { flex: 1 },
+    row: { gap: 10, paddingVertical: 4 },
 })

@@ -36,16 +36,21 @@ export function ScreenLayout({
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
     const [footerHeight, setFooterHeight] = useState(0)
+    const topInset = header ? 0 : insets.top
     const bottomInset = isTab ? 0 : insets.bottom
     const background = { backgroundColor: colors.background }
     const visibleFooterHeight = footer ? footerHeight : 0
 
     return (
-        <View style={[styles.screen, background]}>
+        <View
+            testID="screen"
+            style={[styles.screen, background, { paddingTop: topInset }]}
+        >
             {header}
             {isScrollable ? (
                 <KeyboardAwareScrollView
                     key={scrollKey}
+                    testID="screen-content"
                     bottomOffset={visibleFooterHeight + FOCUSED_FIELD_MARGIN}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={[
@@ -61,6 +66,9 @@ export function ScreenLayout({
             )}
             {footer ? (
                 <KeyboardStickyView
+                    testID="screen-footer"
+                    // On a tab, only a dialog opens the keyboard.
+                    enabled={!isTab}
                     offset={{ opened: bottomInset }}
                     style={[background, { paddingBottom: bottomInset }]}
                 >

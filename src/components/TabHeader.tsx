@@ -9,13 +9,11 @@ import { TeenSwitcher } from './TeenSwitcher'
 interface TabHeaderProps {
     /** By default, the selected teen's name, which switches between teens. */
     title?: string
+    /** Only a header without `title` names the teen, so only it offers Add drive. */
     hasAddDrive?: boolean
 }
 
-export function TabHeader({
-    title,
-    hasAddDrive = title === undefined,
-}: TabHeaderProps) {
+export function TabHeader({ title, hasAddDrive = true }: TabHeaderProps) {
     const navigation = useNavigation()
     const router = useRouter()
     const teen = useSelectedTeen()
@@ -32,7 +30,7 @@ export function TabHeader({
                 },
             }}
         >
-            {hasAddDrive && teen && (
+            {hasAddDrive && title === undefined && teen && (
                 <HeaderAction
                     icon="plus"
                     label="Add drive"

@@ -27,6 +27,10 @@ export function TextField({
                 error={Boolean(error)}
                 maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
                 outlineStyle={styles.outline}
+                // By default the keyboard closes before the next field opens it again.
+                submitBehavior={
+                    inputProps.returnKeyType === 'next' ? 'submit' : undefined
+                }
                 {...inputProps}
             />
             <FieldError message={error} />

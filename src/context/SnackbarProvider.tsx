@@ -1,6 +1,12 @@
 import { createContext, use, useState, type ReactNode } from 'react'
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
-import { Portal, Snackbar } from 'react-native-paper'
+import { Snackbar } from 'react-native-paper'
+
+import {
+    FIXED_LAYOUT_MAX_FONT_SCALE,
+    MAX_FONT_SCALE,
+    MIN_TARGET_SIZE,
+} from '../theme/metrics'
 
 interface SnackbarAction {
     label: string
@@ -41,12 +47,19 @@ export function SnackbarProvider({ children }: SnackbarProviderProps) {
 
     return (
         <SnackbarContext value={showSnackbar}>
-            <Portal.Host>{children}</Portal.Host>
+            {children}
             {message && (
                 <Snackbar
                     key={message.sequenceNumber}
                     visible
-                    action={message.action}
+                    action={
+                        message.action && {
+                            ...message.action,
+                            contentStyle: styles.action,
+                            maxFontSizeMultiplier: FIXED_LAYOUT_MAX_FONT_SCALE,
+                        }
+                    }
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     duration={
                         message.action
                             ? ACTION_DURATION_MS
@@ -79,4 +92,5 @@ const styles = StyleSheet.create({
     // Clears the tab bar and a screen's footer button.
     wrapper: { bottom: 84 },
     snackbar: { borderRadius: 12, marginHorizontal: 16 },
+    action: { minHeight: MIN_TARGET_SIZE },
 })

@@ -4,6 +4,7 @@ import { AppState } from 'react-native'
 import type { Services } from '../services/types'
 import { StoreContext } from '../store/StoreContext'
 import { createClient, type Actions } from '../sync/createClient'
+import { getPhoneTimeZone } from './PhoneTimeZoneProvider'
 import { useServices } from './ServicesProvider'
 
 const ActionsContext = createContext<Actions | null>(null)
@@ -17,7 +18,7 @@ function createClientFromServices(services: Services) {
         requestPosition: services.locator.requestPosition,
         reportError: services.crashReporter.reportError,
         getNowMs: () => Date.now(),
-        getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+        getTimeZone: getPhoneTimeZone,
     })
 }
 

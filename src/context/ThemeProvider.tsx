@@ -6,10 +6,12 @@ import {
 import { StatusBar } from 'expo-status-bar'
 import type { ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
+import {
+    PaperProvider,
+    ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper'
 
-import { createTheme } from '../theme/theme'
-import { useServices } from './ServicesProvider'
+import { useSchemeTheme } from '../hooks/useSchemeTheme'
 
 interface ThemeProviderProps {
     children: ReactNode
@@ -17,9 +19,7 @@ interface ThemeProviderProps {
 
 /** Follows the system's light or dark setting. */
 export function ThemeProvider({ children }: ThemeProviderProps) {
-    const { getPalette } = useServices()
-    const scheme = useColorScheme() === 'dark' ? 'dark' : 'light'
-    const theme = createTheme(scheme, getPalette(scheme))
+    const theme = useSchemeTheme(useColorScheme() === 'dark' ? 'dark' : 'light')
     const baseNavigationTheme = theme.dark ? DarkTheme : DefaultTheme
     const navigationTheme = {
         ...baseNavigationTheme,
@@ -32,10 +32,13 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
 
     return (
         <PaperProvider theme={theme}>
-            <NavigationThemeProvider value={navigationTheme}>
-                <StatusBar style="auto" />
-                {children}
-            </NavigationThemeProvider>
+            {/* PaperProvider resets the `animation.scale` of a custom theme to 1. */}
+            <PaperThemeProvider theme={theme}>
+                <NavigationThemeProvider value={navigationTheme}>
+                    <StatusBar style="auto" />
+                    {children}
+                </NavigationThemeProvider>
+            </PaperThemeProvider>
         </PaperProvider>
     )
 }

@@ -1,22 +1,10 @@
-import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
+import { use } from 'react'
 
-export function getPhoneTimeZone(): string {
-    return Intl.DateTimeFormat().resolvedOptions().timeZone
-}
+import { PhoneTimeZoneContext } from '../context/PhoneTimeZoneProvider'
 
-/** The phone's zone, for rendering. Intl is slow on Hermes, so it is read again only on foreground. */
 export function usePhoneTimeZone(): string {
-    const [timeZone, setTimeZone] = useState(getPhoneTimeZone)
-
-    useEffect(() => {
-        const subscription = AppState.addEventListener('change', () => {
-            setTimeZone(getPhoneTimeZone())
-        })
-        return () => {
-            subscription.remove()
-        }
-    }, [])
-
+    const timeZone = use(PhoneTimeZoneContext)
+    if (timeZone === null)
+        throw new Error('usePhoneTimeZone requires a PhoneTimeZoneProvider')
     return timeZone
 }

@@ -1,13 +1,11 @@
 import { Stack } from 'expo-router'
+import { useReducedMotion } from 'react-native-reanimated'
 
 import {
     useHasAccessEnded,
     useHasFamily,
     useIsFirstSyncPending,
 } from '../store/hooks'
-
-// Not a native modal: iOS would draw it above Paper's dialogs and snackbars.
-const FULL_SCREEN_OPTIONS = { animation: 'slide_from_bottom' } as const
 
 /** The first screen that the phone's membership allows. */
 function useEntryRoute() {
@@ -22,20 +20,27 @@ function useEntryRoute() {
 /** Closes the screens that the phone's membership does not allow, whenever it changes. */
 export function RootStack() {
     const entryRoute = useEntryRoute()
+    const isMotionReduced = useReducedMotion()
+    // Not a native modal: iOS would draw it above Paper's dialogs and snackbars.
+    const fullScreenOptions = {
+        animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    } as const
     const allowFor = (...entryRoutes: (typeof entryRoute)[]) => ({
         guard: entryRoutes.includes(entryRoute),
         redirectTo: entryRoute,
     })
 
     return (
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack
+            screenOptions={{
+                headerShown: false,
+                animation: isMotionReduced ? 'fade' : 'default',
+            }}
+        >
             <Stack.Protected {...allowFor('(drawer)')}>
                 <Stack.Screen name="(drawer)" />
-                <Stack.Screen
-                    name="active-drive"
-                    options={FULL_SCREEN_OPTIONS}
-                />
-                <Stack.Screen name="drive" options={FULL_SCREEN_OPTIONS} />
+                <Stack.Screen name="active-drive" options={fullScreenOptions} />
+                <Stack.Screen name="drive" options={fullScreenOptions} />
                 <Stack.Screen name="goal" />
                 <Stack.Screen name="custom-goal" />
                 <Stack.Screen name="earlier-hours" />

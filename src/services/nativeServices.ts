@@ -4,7 +4,7 @@ import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics'
 import { useKeepAwake } from 'expo-keep-awake'
 import { addNetworkStateListener } from 'expo-network'
 import { setBackgroundColorAsync } from 'expo-system-ui'
-import { Linking, Platform } from 'react-native'
+import { AccessibilityInfo, Linking, Platform } from 'react-native'
 
 import { createCrashReporter } from './crashReporter'
 import { AndroidDateTimePicker } from './dateTimePicker/AndroidDateTimePicker'
@@ -70,6 +70,9 @@ export function createNativeServices(apiBaseUrl: string): Services {
         },
         quickAction: createQuickAction(AsyncStorage, crashReporter),
         setRootBackgroundColor: setBackgroundColorAsync,
+        moveScreenReaderFocus: (view) => {
+            AccessibilityInfo.sendAccessibilityEvent(view, 'focus')
+        },
         getPalette: getSystemPalette,
         KeepAwake,
         DateTimePicker:

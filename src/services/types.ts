@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react'
+import type { HostInstance } from 'react-native'
 
 import type { KeyValueStorage } from '../store/keyValueStorage'
 import type { ColorScheme, MaterialPalette } from '../theme/palette'
@@ -106,6 +107,7 @@ export interface Services {
     quickAction: QuickAction
     /** Colors the native view behind the app, which shows during transitions. */
     setRootBackgroundColor: (color: string) => Promise<void>
+    moveScreenReaderFocus: (view: HostInstance) => void
     getPalette: (scheme: ColorScheme) => MaterialPalette
     /** Keeps the screen on while it is mounted. */
     KeepAwake: ComponentType

@@ -34,6 +34,7 @@ export function createFakeServices<Overrides extends Partial<Services>>(
         linkOpener: createFakeLinkOpener(),
         quickAction: createFakeQuickAction(),
         setRootBackgroundColor: () => Promise.resolve(),
+        moveScreenReaderFocus: () => undefined,
         getPalette: getBrandPalette,
         KeepAwake: FakeKeepAwake,
         DateTimePicker: FakeDateTimePicker,

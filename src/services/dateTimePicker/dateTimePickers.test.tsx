@@ -1,7 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, render, screen, userEvent } from '@testing-library/react-native'
+import { renderRouter } from 'expo-router/testing-library'
 
 import { createFakeServices } from '../../../test/fakes/fakeServices'
+import { DialogProvider } from '../../context/DialogProvider'
 import { ServicesProvider } from '../../context/ServicesProvider'
 import { ThemeProvider } from '../../context/ThemeProvider'
 import { AndroidDateTimePicker } from './AndroidDateTimePicker'
@@ -31,7 +33,14 @@ function createPicker(Picker, mode = 'time', value = '16:00') {
     return (
         <ServicesProvider services={services}>
             <ThemeProvider>
-                <Picker mode={mode} title="Start" value={value} {...handlers} />
+                <DialogProvider>
+                    <Picker
+                        mode={mode}
+                        title="Start"
+                        value={value}
+                        {...handlers}
+                    />
+                </DialogProvider>
             </ThemeProvider>
         </ServicesProvider>
     )
@@ -42,8 +51,13 @@ beforeEach(() => {
 })
 
 describe('IosDateTimePicker', () => {
+    const renderPicker = (mode, value) =>
+        renderRouter({
+            index: () => createPicker(IosDateTimePicker, mode, value),
+        })
+
     it('opens on the wall-clock value in UTC', async () => {
-        await render(createPicker(IosDateTimePicker))
+        await renderPicker()
 
         expect(screen.getByTestId('native-picker').props).toMatchObject({
             value: new Date('2000-01-01T16:00:00Z'),
@@ -54,7 +68,7 @@ describe('IosDateTimePicker', () => {
     it.each(PICKED_VALUES)(
         'confirms the picked %s on OK',
         async (mode, value, picked, expected) => {
-            await render(createPicker(IosDateTimePicker, mode, value))
+            await renderPicker(mode, value)
 
             const { onValueChange } = screen.getByTestId('native-picker').props
             await act(async () => onValueChange({}, new Date(picked)))
@@ -65,7 +79,7 @@ describe('IosDateTimePicker', () => {
     )
 
     it('dismisses on Cancel', async () => {
-        await render(createPicker(IosDateTimePicker))
+        await renderPicker()
 
         await userEvent.press(screen.getByRole('button', { name: 'Cancel' }))
 

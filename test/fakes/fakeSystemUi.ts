@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native'
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+
+function listNativeViews(type: string) {
+    return screen.container.queryAll((view) => view.type === type)
+}
+
+export function getTopScreen() {
+    return listNativeViews('RNSScreen').findLast(
+        ({ props }) => props.stackPresentation === 'push',
+    )
+}
+
+/** Presses Android's back button, or completes the iOS swipe, as the native code reports it. */
+export async function navigateBackWithSystem() {
+    if (Platform.OS === 'android') {
+        await act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
+        return
+    }
+    const { preventNativeDismiss, onNativeDismissCancelled, onDismissed } =
+        getTopScreen().props
+    const reportSwipe = preventNativeDismiss
+        ? onNativeDismissCancelled
+        : onDismissed
+    await act(async () => reportSwipe({ nativeEvent: { dismissCount: 1 } }))
+}
+
+export async function setSafeAreaInsets({ top, bottom }) {
+    const nativeEvent = { insets: { top, bottom, left: 0, right: 0 } }
+    await act(async () => {
+        for (const { props } of listNativeViews('RNCSafeAreaProvider'))
+            props.onInsetsChange({ nativeEvent })
+    })
+}
+
+/** Takes effect at the next render. Reset it to 0 after the test. */
+export function setKeyboardHeight(height: number) {
+    jest.mocked(useKeyboardState).mockImplementation((selectValue) =>
+        selectValue({ height }),
+    )
+}
+
+export function getStatusBarStyle() {
+    return NativeModules.StatusBarManager.setStyle.mock.lastCall[0]
+}
