@@ -1,4 +1,4 @@
-import { findCap } from './cap'
+import { findCap, getPeriodStart } from './cap'
 import { getCountedNightDefinition } from './countedDrive'
 import { describeAdjustment } from './countingReasons'
 import { getTimedInterval } from './drive'
@@ -58,9 +58,11 @@ export function describeCapStatus(
 ): string | null {
     const cap = findCap(log.goal.rule)
     if (cap === null) return null
-    const period = getDriveTimes(drive)[cap.periodField]
+    const periodStart = getPeriodStart(cap, getDriveTimes(drive).date)
     const { counted } = sumTotals(
-        log.drives.filter((other) => other[cap.periodField] === period),
+        log.drives.filter(
+            ({ date }) => getPeriodStart(cap, date) === periodStart,
+        ),
     )
     const { startMs, endMs } = getTimedInterval(drive, now)
     const reachedAtMs =

@@ -1,34 +1,35 @@
+import { getOrCreate } from './cache'
 import {
     createTotals,
     reduceCountedTime,
     type CountedDrive,
 } from './countedDrive'
-import type { LocalDate } from './localDate'
+import { getWeekStart, type LocalDate } from './localDate'
 import type { StateRule } from './stateRules'
 
 /** The most time that a state counts in one day or week. */
 export interface Cap {
     minutes: number
     period: 'day' | 'week'
-    /** The field of `DriveTimes` that is equal for all drives of one period. */
-    periodField: 'date' | 'weekStart'
 }
+
+// Every recount of a log asks for the week of each drive.
+const weekStartsByDate = new Map<LocalDate, LocalDate>()
 
 /** No state has both a daily and a weekly cap; a test of the data guards that. */
 export function findCap(rule: StateRule | null): Cap | null {
     if (rule?.dailyCapMinutes)
-        return {
-            minutes: rule.dailyCapMinutes,
-            period: 'day',
-            periodField: 'date',
-        }
+        return { minutes: rule.dailyCapMinutes, period: 'day' }
     if (rule?.weeklyCapMinutes)
-        return {
-            minutes: rule.weeklyCapMinutes,
-            period: 'week',
-            periodField: 'weekStart',
-        }
+        return { minutes: rule.weeklyCapMinutes, period: 'week' }
     return null
+}
+
+/** The first date of the day or week of `cap` that contains `date`. */
+export function getPeriodStart(cap: Cap, date: LocalDate): LocalDate {
+    return cap.period === 'day'
+        ? date
+        : getOrCreate(weekStartsByDate, date, getWeekStart)
 }
 
 /**
@@ -41,27 +42,29 @@ export function applyCap(
 ): CountedDrive[] {
     if (cap === null) return drives
 
-    // What each period can still count. Its night minutes are reserved before any day minute.
+    // What each period can still count.
     const allowances = new Map<
         LocalDate,
         { nightMinutes: number; dayMinutes: number }
     >()
+    const createAllowance = () => ({
+        nightMinutes: cap.minutes,
+        dayMinutes: cap.minutes,
+    })
+    const getAllowance = ({ date }: CountedDrive) =>
+        getOrCreate(allowances, getPeriodStart(cap, date), createAllowance)
+
+    // A period's night minutes are reserved before any of its day minutes count.
     for (const countedDrive of drives) {
-        const period = countedDrive[cap.periodField]
-        const allowance = allowances.get(period) ?? {
-            nightMinutes: cap.minutes,
-            dayMinutes: cap.minutes,
-        }
+        const allowance = getAllowance(countedDrive)
         allowance.dayMinutes = Math.max(
             0,
             allowance.dayMinutes - countedDrive.counted.nightMinutes,
         )
-        allowances.set(period, allowance)
     }
 
     return drives.map((countedDrive) => {
-        const allowance = allowances.get(countedDrive[cap.periodField])
-        if (!allowance) return countedDrive
+        const allowance = getAllowance(countedDrive)
         const { counted } = countedDrive
         const nightMinutes = Math.min(
             counted.nightMinutes,

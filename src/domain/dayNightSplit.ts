@@ -6,7 +6,7 @@ import { findNightIntervals, type Interval } from './nightMinutes'
 import { getDrivePosition } from './position'
 import type { Drive } from './records'
 
-export interface DayNightSegment {
+interface DayNightSegment {
     isNight: boolean
     minutes: number
 }

@@ -1,8 +1,8 @@
-import type { CountedDrive } from './countedDrive'
 import { getDriveTimes } from './driveTimes'
 import { formatTimeRange, formatWeekdayDate } from './formatDate'
 import { formatDuration } from './formatDuration'
 import type { Drive } from './records'
+import type { LoggedAndCounted } from './totals'
 
 /** "Thu, Jan 7, 2027, 7:00 – 7:30 PM", to identify a drive in a message. */
 export function formatDateAndTimes(
@@ -16,7 +16,7 @@ export function formatDateAndTimes(
 export function describeCountedPart({
     logged,
     counted,
-}: CountedDrive): string | null {
+}: LoggedAndCounted): string | null {
     const total = formatDuration(counted.totalMinutes)
     const night = formatDuration(counted.nightMinutes)
     const isNightAsLogged = counted.nightMinutes === logged.nightMinutes

@@ -1,4 +1,5 @@
 import { describeAdjustment, listCountingReasons } from './countingReasons'
+import { describeCountedPart } from './describeDrive'
 import { formatDuration } from './formatDuration'
 import type { Drive, Teen } from './records'
 import { getCountedLog, sumTotals, type LoggedAndCounted } from './totals'
@@ -6,15 +7,6 @@ import { getCountedLog, sumTotals, type LoggedAndCounted } from './totals'
 export interface DraftCount extends LoggedAndCounted {
     /** "2 h counted. Texas counts 2 hours a day.", or null when the drive counts as logged. */
     note: string | null
-}
-
-function describeCountedAmount({ logged, counted }: LoggedAndCounted): string {
-    const total = formatDuration(counted.totalMinutes)
-    const night = formatDuration(counted.nightMinutes)
-    if (counted.nightMinutes === logged.nightMinutes) return `${total} counted.`
-    return counted.totalMinutes === logged.totalMinutes
-        ? `${night} counted as night.`
-        : `${total} counted, ${night} as night.`
 }
 
 /** What an ended but unsaved drive would count among `drives`, replacing its stored version. */
@@ -45,9 +37,7 @@ export function countDraftDrive(
         ])
         return { ...totals, note: [...sentences].join(' ') }
     }
-    const note =
-        reasons.length > 0
-            ? [describeCountedAmount(totals), ...reasons].join(' ')
-            : null
+    const countedPart = describeCountedPart(totals)
+    const note = countedPart && [`${countedPart}.`, ...reasons].join(' ')
     return { ...totals, note }
 }

@@ -4,7 +4,7 @@ import {
     type DriveFormTimes,
     type DriveTimeErrors,
 } from './driveFormTimes'
-import { getDriveTimes } from './driveTimes'
+import { endsOnNextDay, getDriveTimes } from './driveTimes'
 import { MS_PER_HOUR } from './localDate'
 import { findOverlappingDrive, OVERLAP_MESSAGE } from './overlap'
 import type { Drive } from './records'
@@ -69,14 +69,6 @@ export function getDriveFormChanges(
         (name) => values[name] !== initialValues[name],
     )
     return Object.fromEntries(changedNames.map((name) => [name, values[name]]))
-}
-
-/** Whether closing the form would discard something. */
-export function hasDriveFormChanges(
-    values: DriveFormValues,
-    initialValues: DriveFormValues,
-): boolean {
-    return Object.keys(getDriveFormChanges(values, initialValues)).length > 0
 }
 
 function findFutureErrors(drive: Drive, now: Date): DriveTimeErrors {
@@ -156,10 +148,4 @@ export function evaluateDriveForm(options: {
         overlappingDrive,
         isNextDay: preview !== null && endsOnNextDay(preview),
     }
-}
-
-/** Whether the drive's end falls on a later local date than its start. */
-export function endsOnNextDay(drive: Drive): boolean {
-    const { date, endMs } = getDriveTimes(drive)
-    return toLocalDate(endMs, drive.timeZone) > date
 }

@@ -1,5 +1,5 @@
 import { formatLocalTime } from './formatDate'
-import { MAX_DRIVE_MINUTES } from './limits'
+import { MAX_DRIVE_MINUTES, MIN_DATE } from './limits'
 import {
     addDays,
     isLocalDate,
@@ -19,9 +19,6 @@ export interface DriveFormTimes {
 }
 
 export type DriveTimeErrors = Partial<Record<keyof DriveFormTimes, string>>
-
-/** The earliest date that the drive form and the permit date accept. */
-export const MIN_DATE: LocalDate = '2000-01-01'
 
 const END_BEFORE_START_MESSAGE = 'The end time must be after the start time'
 

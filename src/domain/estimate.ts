@@ -17,8 +17,7 @@ export interface Estimate {
     hoursDate: LocalDate | null
     /** Whether a category has no pace, so that `finishDate` is shown with "at the earliest". */
     isEarliest: boolean
-    isSetByHoldingPeriod: boolean
-    /** "That is when the 6-month holding period ends.", exactly when `isSetByHoldingPeriod`. */
+    /** "That is when the 6-month holding period ends." Null unless that sets `finishDate`. */
     holdingNote: string | null
     /** What to log to get an estimate, such as "Log a night drive to see an estimate". */
     message: string | null
@@ -30,7 +29,6 @@ const NO_ESTIMATE: Estimate = {
     finishDate: null,
     hoursDate: null,
     isEarliest: false,
-    isSetByHoldingPeriod: false,
     holdingNote: null,
     message: null,
 }
@@ -81,7 +79,6 @@ export function estimateFinish(log: CountedLog, today: LocalDate): Estimate {
         finishDate,
         hoursDate,
         isEarliest: finishDate !== null && withoutPace !== undefined,
-        isSetByHoldingPeriod,
         holdingNote: isSetByHoldingPeriod
             ? `That is when the ${holdingPeriod.name} ends.`
             : null,

@@ -7,6 +7,7 @@ import {
     formatRelativeDay,
     formatTimeRange,
     formatTimestamp,
+    formatWeekday,
     formatWeekdayDate,
 } from './formatDate'
 
@@ -85,5 +86,14 @@ describe('times', () => {
                 'America/New_York',
             ),
         ).toBe('Yesterday, 8:00 PM')
+    })
+})
+
+describe('formatWeekday', () => {
+    it.each([
+        [1, 'Sunday'],
+        [7, 'Saturday'],
+    ])('names weekday %i %s', (weekday, expected) => {
+        expect(formatWeekday(weekday)).toBe(expected)
     })
 })

@@ -1,9 +1,8 @@
-import {
-    countDaysBetween,
-    getDateParts,
-    type LocalDate,
-    type LocalTime,
-} from './localDate'
+import { format } from 'date-fns/format'
+import { parseISO } from 'date-fns/parseISO'
+import { setDay } from 'date-fns/setDay'
+
+import { countDaysBetween, type LocalDate, type LocalTime } from './localDate'
 import {
     getOffsetMs,
     getZoneName,
@@ -12,74 +11,40 @@ import {
     type Instant,
 } from './zonedTime'
 
-// The names are listed here because Intl output differs between Hermes on iOS and Android.
-const MONTH_NAMES = [
-    'January',
-    'February',
-    'March',
-    'April',
-    'May',
-    'June',
-    'July',
-    'August',
-    'September',
-    'October',
-    'November',
-    'December',
-]
-const WEEKDAY_NAMES = [
-    'Sunday',
-    'Monday',
-    'Tuesday',
-    'Wednesday',
-    'Thursday',
-    'Friday',
-    'Saturday',
-]
-
 /** The name of a reminder's `weekday`, where 1 is Sunday and 7 is Saturday. */
 export function formatWeekday(weekday: number): string {
-    return WEEKDAY_NAMES[weekday - 1] ?? ''
+    return format(setDay(0, weekday - 1), 'EEEE')
 }
 
-function getDateNames(date: LocalDate, today?: LocalDate) {
-    const { year, monthIndex, day, weekdayIndex } = getDateParts(date)
+/** `date` in a date-fns `pattern`, followed by its year unless `today` is in the same one. */
+function formatWithYear(date: LocalDate, pattern: string, today?: LocalDate) {
     const isThisYear = today?.slice(0, 4) === date.slice(0, 4)
-    return {
-        month: MONTH_NAMES[monthIndex] ?? '',
-        weekday: formatWeekday(weekdayIndex + 1),
-        dayAndYear: isThisYear
-            ? String(day)
-            : `${String(day)}, ${String(year)}`,
-    }
+    return format(parseISO(date), isThisYear ? pattern : `${pattern}, yyyy`)
 }
 
 /** "April 18, 2027", or "April 18" when `today` is given and in the same year. */
 export function formatLongDate(date: LocalDate, today?: LocalDate): string {
-    const { month, dayAndYear } = getDateNames(date, today)
-    return `${month} ${dayAndYear}`
+    return formatWithYear(date, 'MMMM d', today)
 }
 
 /** "Oct 18, 2026", or "Oct 18" when `today` is given and in the same year. */
 export function formatShortDate(date: LocalDate, today?: LocalDate): string {
-    const { month, dayAndYear } = getDateNames(date, today)
-    return `${month.slice(0, 3)} ${dayAndYear}`
+    return formatWithYear(date, 'MMM d', today)
 }
 
 /** "Oct 18" in any year, for chart axes and other tight labels. */
 export function formatMonthDay(date: LocalDate): string {
-    return formatShortDate(date, date)
+    return format(parseISO(date), 'MMM d')
 }
 
 /** "Sun, Jan 10, 2027", or "Sun, Jan 10" when `today` is given and in the same year. */
 export function formatWeekdayDate(date: LocalDate, today?: LocalDate): string {
-    return `${getDateNames(date).weekday.slice(0, 3)}, ${formatShortDate(date, today)}`
+    return formatWithYear(date, 'EEE, MMM d', today)
 }
 
 /** "October 2026" for `YYYY-MM`. */
 export function formatMonthYear(yearMonth: string): string {
-    const { month } = getDateNames(`${yearMonth}-01`)
-    return `${month} ${yearMonth.slice(0, 4)}`
+    return format(parseISO(yearMonth), 'MMMM yyyy')
 }
 
 function findRelativeDayName(
@@ -98,7 +63,7 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate): string {
 export function formatDayHeader(date: LocalDate, today: LocalDate): string {
     return (
         findRelativeDayName(date, today) ??
-        `${getDateNames(date).weekday}, ${formatLongDate(date, today)}`
+        formatWithYear(date, 'EEEE, MMMM d', today)
     )
 }
 

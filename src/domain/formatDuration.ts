@@ -34,7 +34,7 @@ export function formatElapsed(elapsedMs: number): string {
         : `${String(hours)}:${minutes.padStart(2, '0')}:${seconds}`
 }
 
-const MINUTES_PER_TENTH = 6
+export const MINUTES_PER_TENTH_HOUR = 6
 
 function formatTenths(tenths: number): string {
     return (tenths / 10).toFixed(1)
@@ -42,10 +42,10 @@ function formatTenths(tenths: number): string {
 
 /** "41.2": hours to one decimal. Below `goalMinutes`, the result stays below the goal. */
 export function formatHours(minutes: number, goalMinutes = 0): string {
-    const tenths = Math.round(minutes / MINUTES_PER_TENTH)
+    const tenths = Math.round(minutes / MINUTES_PER_TENTH_HOUR)
     if (minutes >= goalMinutes) return formatTenths(tenths)
     return formatTenths(
-        Math.min(tenths, Math.ceil(goalMinutes / MINUTES_PER_TENTH) - 1),
+        Math.min(tenths, Math.ceil(goalMinutes / MINUTES_PER_TENTH_HOUR) - 1),
     )
 }
 
@@ -53,7 +53,7 @@ export function formatHours(minutes: number, goalMinutes = 0): string {
 export function formatHoursLeft(minutesLeft: number): string {
     if (minutesLeft <= 0) return formatTenths(0)
     // A tie rounds down, because formatHours rounds it up and the two must add up to the goal.
-    const tenths = Math.ceil(minutesLeft / MINUTES_PER_TENTH - 0.5)
+    const tenths = Math.ceil(minutesLeft / MINUTES_PER_TENTH_HOUR - 0.5)
     return formatTenths(Math.max(1, tenths))
 }
 

@@ -52,7 +52,8 @@ const NO_GOAL: Goal = {
     nightLabel: 'Night',
 }
 
-function toMinutes(hours: number | null): number {
+/** Whole minutes from a goal's hours, where null is 0. */
+export function toMinutes(hours: number | null): number {
     return Math.round((hours ?? 0) * 60)
 }
 

@@ -1,5 +1,5 @@
-import { MIN_DATE } from './driveFormTimes'
-import { MAX_HOURS } from './limits'
+import { toMinutes } from './goal'
+import { MAX_HOURS, MIN_DATE } from './limits'
 import { isLocalDate, type LocalDate } from './localDate'
 import type { Teen } from './records'
 import { acceptValue, rejectValue, type ParseResult } from './textInput'
@@ -123,7 +123,7 @@ export function parseEarlierHours(
 
 export function toCustomGoalValues(teen: CustomGoalFields): HoursFormValues {
     const formatField = (hours: number | null) =>
-        formatHoursInput(Math.round((hours ?? 0) * 60))
+        formatHoursInput(toMinutes(hours))
     return {
         total: formatField(teen.customTotalH),
         night: formatField(teen.customNightH),

@@ -1,12 +1,16 @@
+import type { LocalDate } from './localDate'
 import type { Drive, Member, Teen } from './records'
 
 export const MAX_NAME_LENGTH = 40
 export const MAX_NOTE_LENGTH = 200
 export const MAX_DRIVE_MINUTES = 12 * 60
 export const MAX_HOURS = 1000
-export const MAX_MEMBER_COUNT = 20
-export const MAX_TEEN_COUNT = 10
-export const MAX_DRIVE_COUNT = 5000
+const MAX_MEMBER_COUNT = 20
+const MAX_TEEN_COUNT = 10
+const MAX_DRIVE_COUNT = 5000
+
+/** The earliest date that the drive form and the permit date accept. */
+export const MIN_DATE: LocalDate = '2000-01-01'
 
 /** Why no member can be added to `members`, or null when there is room. */
 export function findMemberLimitError(

@@ -1,5 +1,6 @@
 import { findCap } from './cap'
 import { estimateFinish } from './estimate'
+import { MINUTES_PER_TENTH_HOUR } from './formatDuration'
 import type { Totals } from './goal'
 import { findHoldingPeriod } from './holdingPeriod'
 import {
@@ -51,20 +52,22 @@ export function listRecentWeeks(
     const recentDrives = listDrivesSince(log, firstWeekStart)
     return Array.from({ length: weekCount }, (_, index) => {
         const weekStart = addDays(firstWeekStart, 7 * index)
+        const weekEnd = addDays(weekStart, 6)
         const drives = recentDrives.filter(
-            (drive) => drive.weekStart === weekStart,
+            ({ date }) => weekStart <= date && date <= weekEnd,
         )
         return { weekStart, ...sumTotals(drives).counted }
     })
 }
 
 function listPoints(log: CountedLog, today: LocalDate): SeriesPoint[] {
-    const firstDriveDate = log.drives[0]?.date ?? today
-    const [startDate = today] = [
-        log.teen.permitDate ?? today,
-        firstDriveDate,
+    const startDate = [
+        log.teen.permitDate,
+        log.drives[0]?.date,
+    ].reduce<LocalDate>(
+        (earliest, date) => (date && date < earliest ? date : earliest),
         today,
-    ].sort((a, b) => countDaysBetween(b, a))
+    )
     const dayCount = countDaysBetween(startDate, today)
     const stepDays = 7 * Math.ceil((dayCount + 1) / 7 / MAX_POINT_COUNT)
 
@@ -129,7 +132,10 @@ export function calculateWeeklyTarget(
     const exactMinutesPerWeek = (minutesToGo * 7) / dayCount
     return {
         minutesPerWeek:
-            Math.ceil(Math.min(exactMinutesPerWeek, minutesToGo) / 6) * 6,
+            Math.ceil(
+                Math.min(exactMinutesPerWeek, minutesToGo) /
+                    MINUTES_PER_TENTH_HOUR,
+            ) * MINUTES_PER_TENTH_HOUR,
         date,
         isAchievable:
             exactMinutesPerWeek <= (capPerWeek ?? MAX_DRIVING_MINUTES_PER_WEEK),

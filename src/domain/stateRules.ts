@@ -2,7 +2,7 @@ import stateRulesJson from '../data/stateRules.json'
 import { formatCount } from './formatDuration'
 
 /** What a state or one of its variants requires. 0 means no requirement. */
-export interface StateRequirement {
+interface StateRequirement {
     totalH: number
     nightH: number
     weatherH: number

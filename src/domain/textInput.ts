@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits'
 export type ParseResult<Value> =
     { isValid: true; value: Value } | { isValid: false; error: string }
 
-export const FAMILY_CODE_LENGTH = 6
+const FAMILY_CODE_LENGTH = 6
 
 export function acceptValue<Value>(value: Value): ParseResult<Value> {
     return { isValid: true, value }

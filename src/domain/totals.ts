@@ -11,8 +11,6 @@ import { addDays, type LocalDate } from './localDate'
 import type { Drive, Teen } from './records'
 import { countSharedMinutesOnce } from './sharedMinutes'
 
-export type { Totals } from './goal'
-
 export interface LoggedAndCounted {
     /** The plain sum. */
     logged: Totals

@@ -45,7 +45,7 @@ function createZone(timeZone: string): Zone {
     }
 }
 
-// Parses `format` output because Hermes on iOS mislabels the parts from `formatToParts`.
+// Parses `format` output because `formatToParts` is unreliable on iOS (facebook/hermes#1172).
 function readOffsetMs(zone: Zone, epochMs: number): number {
     const text = zone.clockFormat.format(epochMs)
     const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] =

@@ -1,7 +1,6 @@
 import type { CountedDrive } from '../domain/countedDrive'
-import { listLogReasons } from '../domain/countingReasons'
 import { formatConditions } from '../domain/drive'
-import { endsOnNextDay } from '../domain/driveForm'
+import { endsOnNextDay } from '../domain/driveTimes'
 import {
     formatShortDate,
     formatTime,
@@ -146,7 +145,7 @@ export function buildDriveBlocks(
     log: CountedLog,
     members: readonly Member[],
 ): Block[] {
-    const table = createDriveTable(listLogReasons(log).length > 0)
+    const table = createDriveTable(log.adjustments.length > 0)
     const driveBlocks = log.drives.map((countedDrive) => {
         const { drive, date, startMs, endMs } = countedDrive
         const conditions = formatConditions(drive) || '–'

@@ -5,7 +5,7 @@ const ENTITIES: Record<string, string> = {
     '"': '&quot;',
 }
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
     return text.replace(
         /[&<>"]/g,
         (character) => ENTITIES[character] ?? character,

@@ -20,8 +20,8 @@ export const LINE_HEIGHT_PX = 14
 /** A table cell's vertical padding and one border. */
 export const CELL_PADDING_PX = 7
 
-// US Letter with half-inch margins is 720 by 960 px in Chromium. WebKit prints CSS pixels
-// larger, and may add the CSS margin to the native one, so less is assumed.
+// US Letter with half-inch margins is 720 by 960 px in Chromium. WebKit may print CSS
+// pixels larger, and has not been measured, so less is assumed.
 const CONTENT_WIDTH_PX = 620
 const CONTENT_HEIGHT_PX = 800
 

@@ -28,9 +28,7 @@ const MESSAGES = {
     body_too_large: 'This is too long to sync. Shorten it and save again.',
     invalid_request:
         'The server couldn’t accept this. Check it and save again.',
-} satisfies Partial<
-    Record<ApiErrorCode | 'no_connection' | 'different_family', string>
->
+} satisfies Partial<Record<ApiErrorCode | 'no_connection', string>>
 
 const messagesByCode = new Map<string, string>(Object.entries(MESSAGES))
 

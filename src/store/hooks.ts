@@ -52,10 +52,6 @@ export function useMembers(): readonly Member[] {
     return useAppState((state) => state.lists.members)
 }
 
-export function useMember(memberId: string): Member | undefined {
-    return useAppState((state) => getRecord(state, 'members', memberId))
-}
-
 /** The members who can supervise, with or without a phone. */
 export function useActiveAdults(): readonly Member[] {
     return useAppState(useShallow(selectors.selectActiveAdults))

@@ -56,7 +56,7 @@ export interface OutboxEntry<Value> {
     refusalCode: string | null
 }
 
-export type ConfirmedRecords = {
+type ConfirmedRecords = {
     [Kind in RecordKind]: ReadonlyMap<string, RecordTypes[Kind]>
 }
 

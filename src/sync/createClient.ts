@@ -49,5 +49,5 @@ export function createClient(dependencies: ClientDependencies) {
     }
 }
 
-export type Client = ReturnType<typeof createClient>
+type Client = ReturnType<typeof createClient>
 export type Actions = Client['actions']

@@ -43,7 +43,6 @@ export const joinFamilyInputSchema = z
     })
     .openapi('JoinFamilyInput')
 
-export type Family = z.infer<typeof familySchema>
 export type Membership = z.infer<typeof membershipSchema>
 export type CreateFamilyInput = z.infer<typeof createFamilyInputSchema>
 export type JoinFamilyInput = z.infer<typeof joinFamilyInputSchema>
