@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native'
 
 import { buildDrive } from './builders'
 import { setAppStatus } from './fakes/fakeAppState'
+import { pickDateTime } from './fakes/fakeComponents'
 import { renderAppWithOtherPhone } from './renderAppWithOtherPhone'
+import { getButton } from './userSteps'
 
 export const DRIVE_ID = '00000000-0000-4000-8000-00000000d001'
 
-export const getButton = (name) => screen.getByRole('button', { name })
 export const getTimer = () => screen.getByRole('timer')
 export const getDriveRow = () => getButton(/^Today, /)
 
@@ -32,4 +33,16 @@ export function openTimer(startTime, nowTime, { drive = {}, seed = {} } = {}) {
         now: parseTime(nowTime),
         seed: { drives: [runningDrive], ...seed },
     })
+}
+
+export async function openAddDrive(options = {}) {
+    const app = await renderAppWithOtherPhone(options)
+    await app.user.press(getButton('Add drive'))
+    return app
+}
+
+/** Picks a date or time in each field of the drive form, by the field's label. */
+export async function pickValues(user, valuesByLabel) {
+    for (const [label, value] of Object.entries(valuesByLabel))
+        await pickDateTime(user, label, value)
 }

@@ -16,10 +16,6 @@ export function renderHome({ teen = {}, ...seed } = {}, scenario = {}) {
     })
 }
 
-export function getButton(name) {
-    return screen.getByRole('button', { name })
-}
-
 export function getSummary() {
     return screen.getByHintText('Opens Progress')
 }

@@ -8,10 +8,14 @@ import { advanceTime } from './renderApp'
 
 type User = ReturnType<typeof userEvent.setup>
 
+export function getButton(name: string | RegExp) {
+    return screen.getByRole('button', { name })
+}
+
 /** Presses each button in turn, and lets the requests that it starts finish. */
 export async function pressButtons(user: User, ...names: (string | RegExp)[]) {
     for (const name of names) {
-        await user.press(screen.getByRole('button', { name }))
+        await user.press(getButton(name))
         await advanceTime(0)
     }
 }

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native'
 
-import { LUIS, SAM } from '../../../dev/demoFamily'
+import { LUIS, RILEY, SAM } from '../../../dev/demoFamily'
 import { buildDrive } from '../../../test/builders'
 import {
-    getButton,
     getTimer,
     lockPhoneUntil,
     openTimer,
@@ -11,6 +10,7 @@ import {
 } from '../../../test/driveScreens'
 import { advanceTime } from '../../../test/renderApp'
 import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
+import { getButton } from '../../../test/userSteps'
 
 describe('the timer', () => {
     it('acceptance check 3: shows 5:00 and no ad after 5 minutes locked', async () => {
@@ -103,6 +103,15 @@ describe('the timer', () => {
         await user.press(screen.getByRole('checkbox', { name: 'Snow' }))
 
         expect(await listSyncedDrives()).toMatchObject([{ snow: true }])
+    })
+
+    it('tags no weather when the second tap on Start lands on a condition', async () => {
+        const { user, listSyncedDrives } = await renderAppWithOtherPhone()
+        await user.press(getButton('Start drive'))
+
+        await user.press(screen.getByRole('checkbox', { name: 'Snow' }))
+
+        expect(await listSyncedDrives()).toMatchObject([{ snow: false }])
     })
 
     it('changes the supervisor', async () => {
@@ -209,6 +218,30 @@ describe('ending', () => {
 
         expect(await listSyncedDrives()).toEqual([])
         expect(getPathname()).toBe('/')
+    })
+
+    it('stops saying "Under a minute" once the drive is longer', async () => {
+        const { user } = await openTimer('14:00', '14:00:30')
+        await user.press(getButton('End drive'))
+
+        await lockPhoneUntil('14:30')
+
+        expect(screen.queryByText('Under a minute')).toBeNull()
+        expect(screen.getByText('Discard this drive?')).toBeOnTheScreen()
+    })
+
+    it('shows the log of the teen who drove after Save', async () => {
+        const { user } = await openTimer('14:00', '14:30', {
+            seed: {
+                teens: [SAM, RILEY],
+                settings: { selectedTeenId: RILEY.id },
+            },
+        })
+        await user.press(getButton('End drive'))
+
+        await user.press(getButton('Save'))
+
+        expect(getButton('Sam, switch teen')).toBeOnTheScreen()
     })
 
     it('discards from the menu after a confirmation', async () => {

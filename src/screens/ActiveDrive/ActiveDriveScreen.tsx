@@ -3,9 +3,8 @@ import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { ThemeProvider } from 'react-native-paper'
 
-import { useServices } from '../../context/ServicesProvider'
+import { useSchemeTheme } from '../../hooks/useSchemeTheme'
 import type { Trip } from '../../hooks/useTrips'
-import { createTheme } from '../../theme/theme'
 import { StoppedDriveView } from './StoppedDriveView'
 import { TripView } from './TripView'
 import { useFollowedTrip } from './useFollowedTrip'
@@ -13,11 +12,11 @@ import { useFollowedTrip } from './useFollowedTrip'
 /** Always dark, because the phone is lit in a car at night. */
 export function ActiveDriveScreen() {
     const { driveId = '' } = useLocalSearchParams<{ driveId?: string }>()
-    const { getPalette } = useServices()
+    const theme = useSchemeTheme('dark')
     const isFocused = useIsFocused()
 
     return (
-        <ThemeProvider theme={createTheme('dark', getPalette('dark'))}>
+        <ThemeProvider theme={theme}>
             {isFocused && <StatusBar style="light" />}
             <ActiveDriveContent key={driveId} initialDriveId={driveId} />
         </ThemeProvider>

@@ -11,7 +11,12 @@ import { getMemberName } from '../../domain/supervisors'
 import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { useGoBack } from '../../hooks/useGoBack'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
-import { useDrive, useMembers, useOwnMember } from '../../store/hooks'
+import {
+    useDrive,
+    useEarlierTripMinutes,
+    useMembers,
+    useOwnMember,
+} from '../../store/hooks'
 
 interface StoppedDriveViewProps {
     driveId: string
@@ -62,6 +67,12 @@ export function StoppedDriveView({ driveId }: StoppedDriveViewProps) {
             : null
     const stop = describeStop(drive, otherMemberName, phoneTimeZone)
     useAnnouncement(stop.title)
+    // The timer showed the combined time, so `stop` alone would look like lost hours.
+    const earlierMinutes = useEarlierTripMinutes(driveId)
+    const description =
+        earlierMinutes > 0
+            ? `${stop.description} The ${formatDuration(earlierMinutes)} before the break is logged separately.`
+            : stop.description
 
     const footer = (
         <>
@@ -91,7 +102,7 @@ export function StoppedDriveView({ driveId }: StoppedDriveViewProps) {
             }
             footer={footer}
         >
-            <EmptyState {...stop} />
+            <EmptyState {...stop} description={description} />
         </ScreenLayout>
     )
 }

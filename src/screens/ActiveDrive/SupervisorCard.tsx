@@ -1,14 +1,15 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { NameAvatar } from '../../components/NameAvatar'
+import { rowStyles } from '../../components/rowStyles'
 import { SupervisorDialog } from '../../components/SupervisorDialog'
 import { getMemberName } from '../../domain/supervisors'
 import { useMembers } from '../../store/hooks'
-import { FIXED_LAYOUT_MAX_FONT_SCALE, GUTTER } from '../../theme/metrics'
+import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
 
 interface SupervisorCardProps {
     supervisorId: string
@@ -31,9 +32,9 @@ export function SupervisorCard({
                     setIsDialogOpen(true)
                 }}
             >
-                <View style={styles.row}>
+                <View style={rowStyles.row}>
                     <NameAvatar name={name} tone="primary" />
-                    <View style={styles.text}>
+                    <View style={rowStyles.text}>
                         <AppText variant="bodySmall" tone="muted">
                             Supervisor
                         </AppText>
@@ -63,14 +64,3 @@ export function SupervisorCard({
         </Card>
     )
 }
-
-const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 12,
-    },
-    text: { flex: 1 },
-})

@@ -43,7 +43,7 @@ export function TripView({ trip, isClosing, onClosing }: TripViewProps) {
                 <TripMenu
                     driveId={trip.driveId}
                     onDiscard={() => {
-                        controls.setOpenDialog('discard')
+                        controls.setIsDiscardDialogOpen(true)
                     }}
                 />
             )}
@@ -75,13 +75,12 @@ export function TripView({ trip, isClosing, onClosing }: TripViewProps) {
                 />
                 <View style={styles.spacer} />
             </ScreenLayout>
-            {runningDrive && controls.openDialog && (
+            {runningDrive && controls.isDiscardDialogOpen && (
                 <DiscardDialog
-                    driveId={trip.driveId}
-                    isTooShort={controls.openDialog === 'too_short'}
+                    drive={runningDrive}
                     onDiscard={controls.discardDrive}
                     onDismiss={() => {
-                        controls.setOpenDialog(null)
+                        controls.setIsDiscardDialogOpen(false)
                     }}
                 />
             )}

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native'
 
 import {
     DRIVE_ID,
-    getButton,
     getTimer,
     lockPhoneUntil,
     openTimer,
 } from '../../../test/driveScreens'
 import { pickDateTime } from '../../../test/fakes/fakeComponents'
+import { getButton } from '../../../test/userSteps'
 
 describe('a forgotten timer', () => {
     it('asks about the end time as soon as End closes a drive of over 4 hours', async () => {
@@ -86,6 +86,42 @@ describe('a break', () => {
         await pauseAfter20Minutes()
 
         expect(getTimer()).toHaveTextContent('20:00')
+    })
+
+    it('is not ended by a double tap on Pause', async () => {
+        const { user } = await openTimer('14:00', '14:20')
+        await user.press(getButton('Pause'))
+
+        await user.press(getButton('Resume'))
+
+        expect(screen.getByText('Sam is on a break')).toBeOnTheScreen()
+    })
+
+    it('is not restarted by a double tap on Resume', async () => {
+        const { user } = await pauseAfter20Minutes()
+        await user.press(getButton('Resume'))
+
+        await user.press(getButton('Pause'))
+
+        expect(screen.getByText('Sam is driving')).toBeOnTheScreen()
+    })
+
+    it('is accounted for when another phone ends the drive after it', async () => {
+        const { user, listSyncedDrives, changeOnOtherPhone } =
+            await pauseAfter20Minutes()
+        await user.press(getButton('Resume'))
+        await lockPhoneUntil('14:45:30')
+        const [, resumedDrive] = await listSyncedDrives()
+
+        await changeOnOtherPhone(({ actions }) =>
+            actions.endDrive(resumedDrive.id),
+        )
+
+        expect(
+            screen.getByText(
+                '10 min saved, 2:35 – 2:45 PM. The 20 min before the break is logged separately.',
+            ),
+        ).toBeOnTheScreen()
     })
 
     it('lets the screen sleep', async () => {

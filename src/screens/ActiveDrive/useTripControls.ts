@@ -11,8 +11,7 @@ import { useOpenDrive } from '../../hooks/useOpenDrive'
 import type { Trip } from '../../hooks/useTrips'
 import type { RunningDriveChanges } from '../../store/actions/timerActions'
 import { useEarlierTripDrives } from '../../store/hooks'
-
-export type TripDialog = 'too_short' | 'discard'
+import { isDoubleTap } from '../common/isDoubleTap'
 
 /** What Active drive's buttons do. `onClosing` is called just before the screen closes. */
 export function useTripControls(
@@ -27,7 +26,11 @@ export function useTripControls(
     const showSnackbar = useSnackbar()
     const { haptics } = useServices()
     const earlierDrives = useEarlierTripDrives(trip.driveId)
-    const [openDialog, setOpenDialog] = useState<TripDialog | null>(null)
+    const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false)
+
+    // Start, Pause and Resume put another control under the finger. A second tap on it
+    // would time a break as driving, or tag weather that there was not.
+    const isRepeatedTap = () => isDoubleTap(Date.parse(trip.since))
 
     const getReviewRoute = (driveId: string) => {
         const earlierMinutes = earlierDrives
@@ -46,7 +49,7 @@ export function useTripControls(
     }
 
     const closeScreen = (message: string) => {
-        setOpenDialog(null)
+        setIsDiscardDialogOpen(false)
         onClosing(trip)
         showSnackbar(message)
         goBack()
@@ -55,7 +58,7 @@ export function useTripControls(
     const endRunningDrive = () => {
         const result = actions.endDrive(trip.driveId)
         if (!result.isOk) {
-            if (result.code === 'too_short') setOpenDialog('too_short')
+            if (result.code === 'too_short') setIsDiscardDialogOpen(true)
             else openDrive(trip.driveId)
             return
         }
@@ -72,8 +75,8 @@ export function useTripControls(
     }
 
     return {
-        openDialog,
-        setOpenDialog,
+        isDiscardDialogOpen,
+        setIsDiscardDialogOpen,
 
         endTrip: () => {
             // The second tap of a double tap can arrive while the screen is closing.
@@ -83,6 +86,7 @@ export function useTripControls(
         },
 
         pauseDrive: (drive: Drive) => {
+            if (isRepeatedTap()) return
             if (!actions.pauseDrive(drive.id).isOk) {
                 openDrive(drive.id)
                 return
@@ -94,6 +98,7 @@ export function useTripControls(
         },
 
         resumeDrive: () => {
+            if (isRepeatedTap()) return
             const result = actions.resumeDrive()
             if (result.isOk) haptics.playImpact()
             else showSnackbar(result.message)
@@ -105,6 +110,7 @@ export function useTripControls(
         },
 
         updateTrip: (changes: RunningDriveChanges) => {
+            if (isRepeatedTap()) return
             haptics.playSelection()
             if (trip.runningDrive)
                 actions.updateRunningDrive(trip.driveId, changes)

@@ -14,6 +14,7 @@ import type { Drive } from '../../domain/records'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
 import { useGoBack } from '../../hooks/useGoBack'
 import { useOccupyingDrives, useOwnMember } from '../../store/hooks'
+import { isDoubleTap } from '../common/isDoubleTap'
 import { DriveFormLayout } from './DriveFormLayout'
 import { useDriveForm } from './useDriveForm'
 import { useDriveSaving } from './useDriveSaving'
@@ -38,12 +39,14 @@ export function AddDriveForm({ initialTeenId }: AddDriveFormProps) {
     const [presets, setPresets] = useState<Partial<DriveFormValues>>(() =>
         findOverlappingDrive(draft, drives, new Date()) ? EMPTY_TIMES : {},
     )
+    const [previousSaveMs, setPreviousSaveMs] = useState(-Infinity)
 
     return (
         <DraftForm
             key={draft.id}
             draft={draft}
             presets={presets}
+            previousSaveMs={previousSaveMs}
             onTeenChange={(teenId) => {
                 // A draft carries its teen's time zone and position.
                 setDraft({
@@ -55,6 +58,7 @@ export function AddDriveForm({ initialTeenId }: AddDriveFormProps) {
                 // Rows of a paper log are close in date, but their times have nothing in common.
                 const { date } = toDriveFormValues(savedDrive)
                 setPresets({ date, ...EMPTY_TIMES })
+                setPreviousSaveMs(Date.now())
                 setDraft(
                     createDriveDraft(
                         savedDrive.teenId,
@@ -69,6 +73,8 @@ export function AddDriveForm({ initialTeenId }: AddDriveFormProps) {
 interface DraftFormProps {
     draft: Drive
     presets: Partial<DriveFormValues>
+    /** When "Save and add another" opened this draft. */
+    previousSaveMs: number
     onTeenChange: (teenId: string) => void
     onAddAnother: (savedDrive: Drive) => void
 }
@@ -76,9 +82,11 @@ interface DraftFormProps {
 function DraftForm({
     draft,
     presets,
+    previousSaveMs,
     onTeenChange,
     onAddAnother,
 }: DraftFormProps) {
+    const { selectTeen } = useActions()
     const goBack = useGoBack()
     const showSnackbar = useSnackbar()
     const form = useDriveForm(draft, presets)
@@ -87,11 +95,14 @@ function DraftForm({
     const [isClosing, setIsClosing] = useState(false)
 
     const saveAndContinue = (onSaved: (drive: Drive) => void) => {
-        // The second tap of a double tap can arrive while the screen is closing.
+        // A second tap can arrive while the screen is closing, or on the next, empty form.
         if (isClosing) return
+        if (!form.hasChanges && isDoubleTap(previousSaveMs)) return
         saveDrive((drive) => {
             const date = formatWeekdayDate(getDriveTimes(drive).date)
             showSnackbar(`Added ${formatDuration(drive.minutes)} on ${date}`)
+            // On another teen's log, the new drive would look lost.
+            selectTeen(drive.teenId)
             onSaved(drive)
         })
     }

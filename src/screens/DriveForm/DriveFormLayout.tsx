@@ -8,6 +8,7 @@ import { ConditionChips } from './ConditionChips'
 import { DriveSummary } from './DriveSummary'
 import { DriveTimeFields } from './DriveTimeFields'
 import { NoteField } from './NoteField'
+import { RemovedTeenNotice } from './RemovedTeenNotice'
 import { SupervisorChips } from './SupervisorChips'
 import { TeenChips } from './TeenChips'
 import type { DriveForm } from './useDriveForm'
@@ -70,6 +71,7 @@ export function DriveFormLayout({
         <>
             <ScreenLayout header={header} footer={footer}>
                 {notice}
+                <RemovedTeenNotice teenId={values.teenId} />
                 <DriveSummary form={form} earlierMinutes={earlierMinutes} />
                 <DriveTimeFields form={form} />
                 <TeenChips selectedId={values.teenId} onChange={onTeenChange} />

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
 
 import { AppHeader } from '../../components/AppHeader'
 import { EmptyState } from '../../components/EmptyState'
@@ -16,7 +17,8 @@ export function DriveFormScreen() {
         earlierMinutes?: string
     }>()
     const drive = useDrive(driveId ?? '')
-    const selectedTeen = useSelectedTeen()
+    // Fixed at opening, so that the form stays when another phone removes the teen.
+    const [initialTeenId] = useState(useSelectedTeen()?.id)
 
     if (drive) {
         return (
@@ -39,7 +41,8 @@ export function DriveFormScreen() {
             </ScreenLayout>
         )
     }
-    if (selectedTeen) return <AddDriveForm initialTeenId={selectedTeen.id} />
+    if (initialTeenId !== undefined)
+        return <AddDriveForm initialTeenId={initialTeenId} />
     return (
         <ScreenLayout header={<AppHeader title="Add drive" />}>
             <NoTeenState />

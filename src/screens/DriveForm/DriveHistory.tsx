@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '../../components/AppText'
 import { InfoNote } from '../../components/InfoNote'
 import { SyncBadge } from '../../components/SyncBadge'
+import { getLastEditTime } from '../../domain/drive'
 import { formatTimestamp } from '../../domain/formatDate'
 import type { Drive } from '../../domain/records'
 import { getMemberName } from '../../domain/supervisors'
@@ -19,7 +20,7 @@ interface DriveHistoryProps {
 export function DriveHistory({ drive, isReview }: DriveHistoryProps) {
     const members = useMembers()
     const editedAt = formatTimestamp(
-        drive.updatedAt,
+        getLastEditTime(drive),
         useNow(),
         usePhoneTimeZone(),
     )

@@ -41,7 +41,7 @@ export function DriveSummary({ form, earlierMinutes }: DriveSummaryProps) {
                     split={null}
                     timeZone={timeZone}
                     leftCaption={{
-                        text: 'Set the start and end to see the minutes.',
+                        text: 'Choose the times to see the minutes.',
                     }}
                 />
             </Card>

@@ -3,8 +3,9 @@ import { router } from 'expo-router'
 
 import { DANA, LUIS, RILEY, SAM } from '../../../dev/demoFamily'
 import { buildDrive } from '../../../test/builders'
-import { getButton, getDriveRow } from '../../../test/driveScreens'
+import { getDriveRow } from '../../../test/driveScreens'
 import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
+import { getButton } from '../../../test/userSteps'
 
 const DRIVE = buildDrive({ start: '2027-01-10T10:00-05:00', minutes: 30 })
 

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { AppButton } from '../../components/AppButton'
 import { HeaderAction } from '../../components/HeaderAction'
 import { useSnackbar } from '../../context/SnackbarProvider'
+import { useActions } from '../../context/StoreProvider'
 import type { Drive } from '../../domain/records'
 import { useDeleteDrive } from '../../hooks/useDeleteDrive'
 import { useDiscardGuard } from '../../hooks/useDiscardGuard'
@@ -31,8 +32,10 @@ export function StoredDriveForm({
     const router = useRouter()
     const goBack = useGoBack()
     const showSnackbar = useSnackbar()
+    const { selectTeen } = useActions()
     const teens = useTeens()
     const [wasRunning] = useState(drive.status === 'running')
+    const isEndOfTrip = isReview || wasRunning
     const [isClosing, setIsClosing] = useState(false)
     // A suggested end for a forgotten timer could be saved unread, so the field starts empty.
     const form = useDriveForm(
@@ -45,7 +48,7 @@ export function StoredDriveForm({
     const closeForm = () => {
         setIsClosing(true)
         allowLeaving()
-        if (isReview || wasRunning) router.dismissTo('/')
+        if (isEndOfTrip) router.dismissTo('/')
         else goBack()
     }
     const { confirmDelete, deleteDialog } = useDeleteDrive(closeForm)
@@ -54,6 +57,8 @@ export function StoredDriveForm({
         const teen = teens.find(({ id }) => id === savedDrive.teenId)
         if (teen && teen.id !== drive.teenId)
             showSnackbar(`Moved to ${teen.name}’s log`)
+        // Home opens next, where on another teen's log the drive would look lost.
+        if (isEndOfTrip) selectTeen(savedDrive.teenId)
         closeForm()
     }
 

@@ -18,7 +18,7 @@ function describeMember(member: Member, isOwnMember: boolean): string {
 
 export function MembersSection() {
     const ownMember = useOwnMember()
-    const members = useMembers()
+    const members = useMembers().filter((member) => member.active)
     const [isAdding, setIsAdding] = useState(false)
     const [openMemberId, setOpenMemberId] = useState<string | null>(null)
     const openMember = members.find(({ id }) => id === openMemberId)
@@ -34,22 +34,20 @@ export function MembersSection() {
             }}
         >
             <RowGroup>
-                {members
-                    .filter((member) => member.active)
-                    .map((member) => (
-                        <PersonRow
-                            key={member.id}
-                            kind="members"
-                            person={member}
-                            description={describeMember(
-                                member,
-                                member.id === ownMember?.id,
-                            )}
-                            onPress={() => {
-                                setOpenMemberId(member.id)
-                            }}
-                        />
-                    ))}
+                {members.map((member) => (
+                    <PersonRow
+                        key={member.id}
+                        kind="members"
+                        person={member}
+                        description={describeMember(
+                            member,
+                            member.id === ownMember?.id,
+                        )}
+                        onPress={() => {
+                            setOpenMemberId(member.id)
+                        }}
+                    />
+                ))}
             </RowGroup>
             {isAdding && (
                 <AddSupervisorDialog

@@ -9,6 +9,7 @@ import { calculateProgress } from '../../domain/progress'
 import type { Teen } from '../../domain/records'
 import { getCountedLog } from '../../domain/totals'
 import { useDrives, useTeens } from '../../store/hooks'
+import { formatHoursOfGoal } from '../common/formatHoursOfGoal'
 import { PersonRow } from './PersonRow'
 import { TeenDialog } from './TeenDialog'
 
@@ -57,9 +58,7 @@ function TeenRow({ teen }: TeenRowProps) {
     const [isDialogOpen, setIsDialogOpen] = useState(false)
     const log = getCountedLog(teen, useDrives(teen.id))
     const { total } = calculateProgress(log)
-    const hours = total.isRequired
-        ? `${total.hoursText} of ${total.goalHoursText}`
-        : total.hoursText
+    const hours = formatHoursOfGoal(total)
     // A narrow row wraps before the hours, not inside them.
     const unbreakableHours = `${hours} hours`.replaceAll(' ', '\u00a0')
 

@@ -29,6 +29,19 @@ describe('changing the code', () => {
         expect(screen.getByText('RSTAAA')).toBeOnTheScreen()
     })
 
+    it('closes the actions of a member who has just left', async () => {
+        const { user, changeOnOtherPhone } = await openFamily()
+        await pressButtons(user, /^Luis,/)
+
+        await changeOnOtherPhone(({ actions }) =>
+            actions.leaveFamily({ discardsUnsentRecords: false }),
+        )
+
+        expect(
+            screen.queryByRole('button', { name: 'Remove from family' }),
+        ).toBeNull()
+    })
+
     it('cannot be canceled once the request is under way', async () => {
         const { user } = await openFamily({}, { serverDelayMs: 3000 })
 
@@ -103,7 +116,7 @@ describe('leaving', () => {
         await pressButtons(user, 'Leave family')
 
         expect(
-            screen.getByText('Drive on Jan 5, 2027 · 30 min'),
+            screen.getByText('Drive on Jan 5, 10:00 AM · 30 min'),
         ).toBeOnTheScreen()
         expect(
             screen.getByText(

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, TouchableRipple } from 'react-native-paper'
 
 import { AppText } from '../../components/AppText'
+import { rowStyles } from '../../components/rowStyles'
 import type { FormTotalsRow } from '../../domain/formTotals'
-import { GUTTER } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
 
 interface FigureRowProps {
@@ -24,8 +24,8 @@ export function FigureRow({ row, onPress }: FigureRowProps) {
             accessibilityHint="Copies this figure"
             onPress={onPress}
         >
-            <View style={styles.row}>
-                <View style={styles.text}>
+            <View style={rowStyles.row}>
+                <View style={rowStyles.text}>
                     <AppText variant="bodySmall" tone="muted">
                         {row.label}
                     </AppText>
@@ -47,14 +47,6 @@ export function FigureRow({ row, onPress }: FigureRowProps) {
 }
 
 const styles = StyleSheet.create({
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 10,
-    },
-    text: { flex: 1 },
     values: {
         flexDirection: 'row',
         flexWrap: 'wrap',

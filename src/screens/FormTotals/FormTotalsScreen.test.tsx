@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { buildPhoneSeed, SAM } from '../../../dev/demoFamily'
 import { buildDrive } from '../../../test/builders'
 import { renderApp } from '../../../test/renderApp'
+import { getButton } from '../../../test/userSteps'
 
 const DRIVES = [
     buildDrive({ start: '2026-10-19T10:00-04:00', minutes: 200, rain: true }),
@@ -14,10 +15,6 @@ function renderFormTotals(seed = {}) {
         path: '/form-totals',
         seed: buildPhoneSeed({ drives: DRIVES, ...seed }),
     })
-}
-
-function getButton(name) {
-    return screen.getByRole('button', { name })
 }
 
 describe('figures', () => {

@@ -4,11 +4,10 @@ import { Icon, TouchableRipple } from 'react-native-paper'
 import { AppText } from '../../components/AppText'
 import { Card } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
-import { useServices } from '../../context/ServicesProvider'
 import type { CountedLog } from '../../domain/totals'
-import { useDeviceTask } from '../../hooks/useDeviceTask'
 import { GUTTER } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
+import { useOpenStateWebsite } from '../common/useOpenStateWebsite'
 
 interface StateFormCardProps {
     log: CountedLog
@@ -17,8 +16,7 @@ interface StateFormCardProps {
 /** Whose totals these are and which form takes them. With a state goal, it links to the state. */
 export function StateFormCard({ log }: StateFormCardProps) {
     const { colors } = useAppTheme()
-    const { linkOpener } = useServices()
-    const runDeviceTask = useDeviceTask()
+    const openStateWebsite = useOpenStateWebsite()
     const { name: goalName, rule } = log.goal
     const subject = `${log.teen.name} · ${goalName}`
     const title = rule?.formName ?? 'Supervised driving totals'
@@ -61,10 +59,7 @@ export function StateFormCard({ log }: StateFormCardProps) {
                 aria-label={`${subject}. ${title}. ${note}`}
                 accessibilityHint="Opens the state’s website"
                 onPress={() => {
-                    void runDeviceTask(
-                        () => linkOpener.openUrl(rule.stateUrl),
-                        { failure: 'Couldn’t open the website. Try again.' },
-                    )
+                    openStateWebsite(rule)
                 }}
             >
                 {content}

@@ -5,11 +5,10 @@ import { AppText } from '../../components/AppText'
 import { ListRow } from '../../components/ListRow'
 import { RowGroup } from '../../components/RowGroup'
 import { Section } from '../../components/Section'
-import { useServices } from '../../context/ServicesProvider'
 import type { StateRule } from '../../domain/stateRules'
-import { useDeviceTask } from '../../hooks/useDeviceTask'
 import { GUTTER } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
+import { useOpenStateWebsite } from '../common/useOpenStateWebsite'
 
 interface StateDetailsProps {
     rule: StateRule
@@ -17,8 +16,7 @@ interface StateDetailsProps {
 
 export function StateDetails({ rule }: StateDetailsProps) {
     const { colors } = useAppTheme()
-    const { linkOpener } = useServices()
-    const runDeviceTask = useDeviceTask()
+    const openStateWebsite = useOpenStateWebsite()
 
     return (
         <Section title={`About ${rule.name}`}>
@@ -45,15 +43,9 @@ export function StateDetails({ rule }: StateDetailsProps) {
                             color={colors.primary}
                         />
                     }
-                    onPress={() =>
-                        void runDeviceTask(
-                            () => linkOpener.openUrl(rule.stateUrl),
-                            {
-                                failure:
-                                    'Couldn’t open the website. Try again.',
-                            },
-                        )
-                    }
+                    onPress={() => {
+                        openStateWebsite(rule)
+                    }}
                 />
             </RowGroup>
         </Section>

@@ -7,6 +7,7 @@ import type { CategoryProgress } from '../../domain/progress'
 import { CATEGORY_ICONS } from '../../theme/categories'
 import { SECTION_GAP } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
+import { formatHoursOfGoal } from '../common/formatHoursOfGoal'
 import { ProgressRing } from './ProgressRing'
 import { useHomeLayout } from './useHomeLayout'
 
@@ -71,12 +72,10 @@ function CategoryCard({
 }: CategoryCardProps) {
     const { colors } = useAppTheme()
     const { hasLargeText } = useHomeLayout()
-    const { category, label, fraction, isRequired, isMet } = progress
+    const { category, label, fraction, isMet } = progress
     if (category === 'total') return null
 
-    const hours = isRequired
-        ? `${progress.hoursText} of ${progress.goalHoursText}`
-        : progress.hoursText
+    const hours = formatHoursOfGoal(progress)
     const textStyle = isRingAboveText && styles.centeredText
 
     return (

@@ -5,7 +5,6 @@ import { createPhoneEntries } from '../../../dev/server/seeds'
 import { buildDrive } from '../../../test/builders'
 import {
     buildRunningDrive,
-    getButton,
     getSummary,
     getSummaryText,
     renderHome,
@@ -13,6 +12,7 @@ import {
 import { createMemoryStorage } from '../../../test/memoryStorage'
 import { advanceTime, renderApp } from '../../../test/renderApp'
 import { openTestClient } from '../../../test/testClient'
+import { getButton } from '../../../test/userSteps'
 import { MS_PER_MINUTE } from '../../domain/localDate'
 
 const CUSTOM_GOAL = { goalType: 'custom', customTotalH: 50 }
@@ -67,6 +67,14 @@ describe('hours', () => {
         expect(getSummaryText()).toMatch(
             /^49\.0 of 50 hours\. 6\.0 hours to go/,
         )
+    })
+
+    it('says that the distant date after a first drive moves closer', async () => {
+        await renderHome({ teen: CUSTOM_GOAL, drives: [buildDrive()] })
+
+        expect(
+            screen.getByText('This date moves closer as you log more drives.'),
+        ).toBeOnTheScreen()
     })
 
     it('does not round an unmet goal up to met', async () => {

@@ -29,7 +29,7 @@ export function RecentDrives({ log, today }: RecentDrivesProps) {
                 icon="steering"
                 title={
                     isDriving
-                        ? 'The first drive is under way.'
+                        ? 'The first drive is underway.'
                         : 'No drives yet – tap Start drive.'
                 }
             >

@@ -4,12 +4,11 @@ import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { RowGroup } from '../../components/RowGroup'
 import { useActions } from '../../context/StoreProvider'
-import { getDriveTimes } from '../../domain/driveTimes'
-import { formatMonthDay, formatTime } from '../../domain/formatDate'
 import { formatCount } from '../../domain/formatDuration'
 import type { Drive } from '../../domain/records'
 import { useUnsentRecords } from '../../store/hooks'
 import type { UnsentRecord } from '../../store/unsentRecords'
+import { describeUnsentRecord } from '../common/describeUnsentRecord'
 
 const MAX_ROW_COUNT = 3
 
@@ -19,22 +18,10 @@ function getDriveHref({ id, status, deleted }: Drive): Href {
     return { pathname, params: { driveId: id } }
 }
 
-/** The record's name, and the screen on which it can be corrected. */
-function describeRecord({ kind, record }: UnsentRecord): {
-    title: string
-    href: Href
-} {
-    switch (kind) {
-        case 'drives':
-            return {
-                title: `Drive on ${formatMonthDay(getDriveTimes(record).date)}, ${formatTime(record.start, record.timeZone)}`,
-                href: getDriveHref(record),
-            }
-        case 'skillTicks':
-            return { title: 'A skill', href: '/skills' }
-        default:
-            return { title: record.name, href: '/family' }
-    }
+/** The screen on which the record can be corrected. */
+function getRecordHref({ kind, record }: UnsentRecord): Href {
+    if (kind === 'drives') return getDriveHref(record)
+    return { pathname: kind === 'skillTicks' ? '/skills' : '/family' }
 }
 
 /** The changes that the server refused, each with its reason. */
@@ -56,20 +43,17 @@ export function RefusedNotice() {
             actions={[{ label: 'Try again', onPress: retryAll }]}
         >
             <RowGroup>
-                {refusals.slice(0, MAX_ROW_COUNT).map((refusal) => {
-                    const { title, href } = describeRecord(refusal)
-                    return (
-                        <ListRow
-                            key={refusal.record.id}
-                            title={title}
-                            description={refusal.reason}
-                            hasChevron
-                            onPress={() => {
-                                router.navigate(href)
-                            }}
-                        />
-                    )
-                })}
+                {refusals.slice(0, MAX_ROW_COUNT).map((refusal) => (
+                    <ListRow
+                        key={refusal.record.id}
+                        title={describeUnsentRecord(refusal)}
+                        description={refusal.reason}
+                        hasChevron
+                        onPress={() => {
+                            router.navigate(getRecordHref(refusal))
+                        }}
+                    />
+                ))}
             </RowGroup>
         </Notice>
     )

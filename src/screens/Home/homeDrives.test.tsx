@@ -4,11 +4,11 @@ import { DANA, LUIS, RILEY, SAM } from '../../../dev/demoFamily'
 import { buildDrive, buildMember } from '../../../test/builders'
 import {
     buildRunningDrive,
-    getButton,
     getSummaryText,
     renderHome,
 } from '../../../test/homeScreen'
 import { advanceTime } from '../../../test/renderApp'
+import { getButton } from '../../../test/userSteps'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../domain/localDate'
 
 describe('starting a drive', () => {
@@ -163,7 +163,7 @@ describe('notices', () => {
 
         expect(
             getButton(
-                'Drive on Jan 5, 10:00 AM, The family has reached its limit of 5,000 drives.',
+                'Drive on Jan 5, 10:00 AM · 30 min, The family has reached its limit of 5,000 drives.',
             ),
         ).toBeVisible()
     })

@@ -1,7 +1,7 @@
 import { estimateFinish } from '../../domain/estimate'
 import { formatLongDate } from '../../domain/formatDate'
 import { findHoldingPeriod } from '../../domain/holdingPeriod'
-import type { LocalDate } from '../../domain/localDate'
+import { addMonths, type LocalDate } from '../../domain/localDate'
 import { calculateProgress } from '../../domain/progress'
 import type { CountedLog } from '../../domain/totals'
 
@@ -22,6 +22,8 @@ export interface SummaryText {
 type DateText = Omit<SummaryText, 'headline' | 'caption'>
 
 const NO_DATE: DateText = { outlook: null, date: null, dateNote: null }
+const DISTANT_MONTH_COUNT = 12
+const DISTANT_DATE_NOTE = 'This date moves closer as you log more drives.'
 
 function describeHoldingPeriod(log: CountedLog, today: LocalDate): DateText {
     const holdingPeriod = findHoldingPeriod(log, today)
@@ -42,7 +44,15 @@ function describeEstimate(log: CountedLog, today: LocalDate): DateText {
         today,
     )
     if (finishDate === null) return { ...NO_DATE, outlook: message }
-    const notes = [holdingNote, message && `${message}.`].filter(Boolean)
+    // The first drives give a pace that is spread over 4 weeks, and so a date years away.
+    const isDistant =
+        holdingNote === null &&
+        finishDate > addMonths(today, DISTANT_MONTH_COUNT)
+    const notes = [
+        holdingNote,
+        isDistant && DISTANT_DATE_NOTE,
+        message && `${message}.`,
+    ].filter(Boolean)
     return {
         outlook: isEarliest ? 'Finish at the earliest' : 'Estimated finish',
         date: formatLongDate(finishDate, today),

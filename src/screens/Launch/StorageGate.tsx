@@ -43,8 +43,8 @@ export function StorageGate({ children }: StorageGateProps) {
         return (
             <MessageScreen
                 icon="database-alert-outline"
-                title="Your log did not open"
-                description="Nothing was changed or erased. If Retry does not help, restart this phone and update Rightseat. Do not delete the app."
+                title="Your log didn’t open"
+                description="Nothing was changed or erased. If Retry doesn’t help, restart this phone and update Rightseat. Don’t delete the app."
                 actionLabel="Retry"
                 onAction={() => void loadState()}
             />

@@ -8,7 +8,7 @@ describe('unreadable storage', () => {
     it('shows an error instead of an empty app', async () => {
         await renderApp({ seed: buildPhoneSeed(), storageFault: 'read' })
 
-        expect(screen.getByText('Your log did not open')).toBeOnTheScreen()
+        expect(screen.getByText('Your log didn’t open')).toBeOnTheScreen()
     })
 
     it('writes nothing', async () => {

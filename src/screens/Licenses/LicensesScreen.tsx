@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Divider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { AppDialog } from '../../components/AppDialog'
 import { AppHeader } from '../../components/AppHeader'
 import { AppText } from '../../components/AppText'
-import { Card } from '../../components/Card'
+import { GroupCell } from '../../components/GroupCell'
 import { InfoNote } from '../../components/InfoNote'
 import { ListRow } from '../../components/ListRow'
 import { contentStyles, ScreenLayout } from '../../components/ScreenLayout'
-import { CARD_RADIUS, GUTTER, SECTION_GAP } from '../../theme/metrics'
+import { GUTTER, SECTION_GAP } from '../../theme/metrics'
 import licenses from './licenses.json'
 
 const { packages, terms } = licenses
@@ -39,15 +38,10 @@ export function LicensesScreen() {
                     }
                     ListHeaderComponentStyle={styles.note}
                     renderItem={({ item, index }) => (
-                        <Card
-                            isPadded={false}
-                            style={[
-                                styles.row,
-                                index === 0 && styles.firstRow,
-                                index === packages.length - 1 && styles.lastRow,
-                            ]}
+                        <GroupCell
+                            isFirst={index === 0}
+                            isLast={index === packages.length - 1}
                         >
-                            {index > 0 && <Divider bold />}
                             <ListRow
                                 title={item.name}
                                 description={item.license}
@@ -56,7 +50,7 @@ export function LicensesScreen() {
                                     setOpenPackage(item)
                                 }}
                             />
-                        </Card>
+                        </GroupCell>
                     )}
                 />
             </View>
@@ -83,13 +77,4 @@ export function LicensesScreen() {
 const styles = StyleSheet.create({
     list: { flex: 1 },
     note: { paddingBottom: SECTION_GAP },
-    row: { borderRadius: 0 },
-    firstRow: {
-        borderTopLeftRadius: CARD_RADIUS,
-        borderTopRightRadius: CARD_RADIUS,
-    },
-    lastRow: {
-        borderBottomLeftRadius: CARD_RADIUS,
-        borderBottomRightRadius: CARD_RADIUS,
-    },
 })

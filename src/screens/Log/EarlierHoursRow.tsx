@@ -4,9 +4,10 @@ import { View } from 'react-native'
 import { Card } from '../../components/Card'
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
-import { SyncBadge } from '../../components/SyncBadge'
+import { getSyncLabel, SyncBadge } from '../../components/SyncBadge'
 import { formatDuration } from '../../domain/formatDuration'
 import type { Teen } from '../../domain/records'
+import { useSyncStatus } from '../../store/hooks'
 
 interface EarlierHoursRowProps {
     teen: Teen
@@ -22,12 +23,17 @@ export function EarlierHoursRow({ teen }: EarlierHoursRowProps) {
         priorWeatherMinutes > 0 &&
             `${formatDuration(priorWeatherMinutes)} bad weather`,
     ]
+    const description = parts.filter(Boolean).join(' · ')
+    const syncLabel = getSyncLabel(useSyncStatus('teens', teen.id))
 
     return (
         <Card isPadded={false}>
             <ListRow
                 title="Earlier hours"
-                description={parts.filter(Boolean).join(' · ')}
+                description={description}
+                aria-label={['Earlier hours', description, syncLabel]
+                    .filter(Boolean)
+                    .join(', ')}
                 leading={<IconAvatar icon="history" />}
                 trailing={
                     <View>

@@ -11,7 +11,7 @@ export const PRIVACY_TOPICS: PrivacyTopic[] = [
     {
         icon: 'notebook-outline',
         title: 'Your family’s log',
-        text: 'Names, goals, permit dates, drives, notes and skills are kept on your family’s phones and on Rightseat’s server, which keeps the phones in step. Anyone with your family code can join, and can then see and change the log.',
+        text: 'Names, goals, permit dates, drives, notes and skills are kept on your family’s phones and on Rightseat’s server, which keeps the phones in sync. Anyone with your family code can join, and can then see and change the log.',
     },
     {
         icon: 'map-marker-outline',

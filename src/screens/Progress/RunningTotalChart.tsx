@@ -66,6 +66,8 @@ export function RunningTotalChart({ log, today }: RunningTotalChartProps) {
                         text={`Goal ${formatGoalHours(series.goalMinutes)} h`}
                         style={[
                             styles.goalLabel,
+                            geometry.isGoalLabelOnRight &&
+                                styles.rightGoalLabel,
                             { bottom: PLOT_HEIGHT - goalY + 2 },
                         ]}
                     />
@@ -109,6 +111,7 @@ export function RunningTotalChart({ log, today }: RunningTotalChartProps) {
 const styles = StyleSheet.create({
     plot: { height: PLOT_HEIGHT, marginTop: 26 },
     goalLabel: { position: 'absolute' },
+    rightGoalLabel: { right: 16 },
     axis: { flexDirection: 'row', justifyContent: 'space-between' },
     todayLabel: {
         position: 'absolute',

@@ -48,6 +48,16 @@ describe('calculateChartGeometry', () => {
         expect(getGeometry({ goalMinutes: 75 }).goalY).toBe(56)
     })
 
+    it('keeps the goal label on the left while the goal is unmet', () => {
+        expect(getGeometry({}, '2027-10-01').isGoalLabelOnRight).toBe(false)
+    })
+
+    it('moves the goal label off a total that meets the goal near the left edge', () => {
+        expect(
+            getGeometry({ goalMinutes: 140 }, '2027-10-01').isGoalLabelOnRight,
+        ).toBe(true)
+    })
+
     it('spans the width for a log that began today', () => {
         const points = [
             { date: TODAY, minutes: 0 },

@@ -3,6 +3,7 @@ import type { RunningTotal, SeriesPoint } from '../../domain/progressSeries'
 
 /** Keeps the marker and the strokes inside the drawing. */
 const INSET = 6
+const GOAL_LABEL_WIDTH = 80
 
 export interface Point {
     x: number
@@ -17,6 +18,8 @@ export interface ChartGeometry {
     todayPoint: Point
     projectionPoint: Point | null
     goalY: number | null
+    /** True when the running total reaches the goal line under the label's usual position. */
+    isGoalLabelOnRight: boolean
     baselineY: number
     /** Null unless the holding period ends after today. */
     holdingEndX: number | null
@@ -65,18 +68,22 @@ export function calculateChartGeometry({
         y: scaleMinutes(minutes),
     })
 
+    // The first point is at the left edge even when the whole log is from today.
+    const linePoints = points
+        .map(scalePoint)
+        .map((point, index) => (index === 0 ? { ...point, x: INSET } : point))
+    const goalY = scaleMinutes(goalMinutes)
+
     return {
         startDate,
         endDate,
-        // The first point is at the left edge even when the whole log is from today.
-        linePoints: points
-            .map(scalePoint)
-            .map((point, index) =>
-                index === 0 ? { ...point, x: INSET } : point,
-            ),
+        linePoints,
         todayPoint: scalePoint({ date: today, minutes: todayMinutes }),
         projectionPoint: projection && scalePoint(projection),
-        goalY: goalMinutes > 0 ? scaleMinutes(goalMinutes) : null,
+        goalY: goalMinutes > 0 ? goalY : null,
+        isGoalLabelOnRight: linePoints.some(
+            ({ x, y }) => x < GOAL_LABEL_WIDTH && y <= goalY,
+        ),
         baselineY,
         holdingEndX:
             holdingEndDate !== null && holdingEndDate > today

@@ -9,6 +9,7 @@ import {
     type WeekTotals,
 } from '../../domain/progressSeries'
 import type { CountedLog } from '../../domain/totals'
+import { formatHoursOfGoal } from '../common/formatHoursOfGoal'
 
 interface Headline {
     title: string
@@ -79,9 +80,7 @@ export function describeRunningTotal(
     today: LocalDate,
 ): string {
     const { total } = calculateProgress(log)
-    const hours = total.isRequired
-        ? `${total.hoursText} of ${total.goalHoursText}`
-        : total.hoursText
+    const hours = formatHoursOfGoal(total)
     return `Running total: ${hours} hours. ${describePace(log, today)}`.trim()
 }
 

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native'
 import { buildPhoneSeed, DANA, LUIS, RILEY, SAM } from '../../../dev/demoFamily'
 import { buildDrive, buildTeen, FAMILY_ID } from '../../../test/builders'
 import { advanceTime, renderApp } from '../../../test/renderApp'
+import { getButton } from '../../../test/userSteps'
 
 const DELETED_DRIVE = buildDrive({
     deleted: true,
@@ -16,10 +17,6 @@ function renderRecentlyDeleted(seed = {}) {
         path: '/recently-deleted',
         seed: buildPhoneSeed({ members: [DANA, LUIS], ...seed }),
     })
-}
-
-function getButton(name) {
-    return screen.getByRole('button', { name })
 }
 
 describe('drives', () => {

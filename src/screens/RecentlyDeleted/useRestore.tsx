@@ -3,9 +3,8 @@ import { useRef, useState, type ReactNode } from 'react'
 import { useSnackbar } from '../../context/SnackbarProvider'
 import { useActions } from '../../context/StoreProvider'
 import type { Drive, Teen } from '../../domain/records'
+import { isDoubleTap } from '../common/isDoubleTap'
 import { OverlapDialog } from './OverlapDialog'
-
-const DOUBLE_TAP_INTERVAL_MS = 500
 
 interface Restoration {
     restoreDrive: (drive: Drive) => void
@@ -22,9 +21,8 @@ export function useRestore(): Restoration {
 
     // A restored row leaves the list, so a double tap would also restore the next one.
     const acceptTap = () => {
-        const nowMs = performance.now()
-        if (nowMs - lastTapMsRef.current < DOUBLE_TAP_INTERVAL_MS) return false
-        lastTapMsRef.current = nowMs
+        if (isDoubleTap(lastTapMsRef.current)) return false
+        lastTapMsRef.current = Date.now()
         return true
     }
 

@@ -1,6 +1,7 @@
 import { IconAvatar } from '../../components/IconAvatar'
 import { ListRow } from '../../components/ListRow'
 import { formatTimestamp } from '../../domain/formatDate'
+import { formatCount } from '../../domain/formatDuration'
 import { useNow } from '../../hooks/useNow'
 import { usePhoneTimeZone } from '../../hooks/usePhoneTimeZone'
 import {
@@ -21,8 +22,7 @@ export function LastSyncedRow() {
             ? 'Not yet'
             : formatTimestamp(new Date(lastSyncedAtMs), now, timeZone),
         isOffline && 'Offline',
-        unsentCount > 0 &&
-            `${unsentCount} ${unsentCount === 1 ? 'change' : 'changes'} not synced`,
+        unsentCount > 0 && `${formatCount(unsentCount, 'change')} not synced`,
     ]
     const onlineIcon =
         unsentCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
 
 import { AppText } from '../../components/AppText'
+import { rowStyles } from '../../components/rowStyles'
 import { getSyncLabel, SyncBadge } from '../../components/SyncBadge'
 import { useServices } from '../../context/ServicesProvider'
 import { useActions } from '../../context/StoreProvider'
@@ -12,7 +13,6 @@ import { getSkillTickId, type Skill } from '../../domain/skills'
 import { getMemberName } from '../../domain/supervisors'
 import { toLocalDate } from '../../domain/zonedTime'
 import { useMembers, useSyncStatus } from '../../store/hooks'
-import { GUTTER } from '../../theme/metrics'
 import { TickMark } from './TickMark'
 
 interface SkillRowProps {
@@ -50,9 +50,9 @@ export function SkillRow({ teen, skill, doneTick, today }: SkillRowProps) {
             aria-label={labelParts.filter(Boolean).join(', ')}
             onPress={toggleSkill}
         >
-            <View style={styles.row}>
+            <View style={[rowStyles.row, styles.row]}>
                 <TickMark isDone={isDone} />
-                <View style={styles.text}>
+                <View style={rowStyles.text}>
                     <AppText variant="bodyLarge" style={styles.name}>
                         {skill.name}
                     </AppText>
@@ -81,15 +81,7 @@ export function SkillRow({ teen, skill, doneTick, today }: SkillRowProps) {
 
 const styles = StyleSheet.create({
     // Tall enough for both lines, so that a tick does not move the rows below.
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 14,
-        minHeight: 56,
-        paddingHorizontal: GUTTER,
-        paddingVertical: 8,
-    },
-    text: { flex: 1 },
+    row: { minHeight: 56, paddingVertical: 8 },
     name: { lineHeight: 22 },
     details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
     detailsText: { flexShrink: 1 },

@@ -49,7 +49,7 @@ export function SkillsSummary({ doneCount }: SkillsSummaryProps) {
                 <InfoNote
                     icon="flag-checkered"
                     tone="primary"
-                    text="Every skill is ticked. Well done!"
+                    text="Every skill is checked off. Well done!"
                 />
             )}
         </Card>

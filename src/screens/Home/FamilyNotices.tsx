@@ -1,8 +1,12 @@
 import { useRouter } from 'expo-router'
 
-import { useSnackbar } from '../context/SnackbarProvider'
-import { useActions } from '../context/StoreProvider'
-import { useShareCode } from '../hooks/useShareCode'
+import { ListRow } from '../../components/ListRow'
+import { NameAvatar } from '../../components/NameAvatar'
+import { Notice } from '../../components/Notice'
+import { RowGroup } from '../../components/RowGroup'
+import { useSnackbar } from '../../context/SnackbarProvider'
+import { useActions } from '../../context/StoreProvider'
+import { useShareCode } from '../../hooks/useShareCode'
 import {
     useDrivesByTeenId,
     useFamilyCode,
@@ -11,11 +15,7 @@ import {
     useNewlyJoinedMembers,
     useOwnMember,
     useSetting,
-} from '../store/hooks'
-import { ListRow } from './ListRow'
-import { NameAvatar } from './NameAvatar'
-import { Notice } from './Notice'
-import { RowGroup } from './RowGroup'
+} from '../../store/hooks'
 
 /** What the family should know about its members and phones. Usually renders nothing. */
 export function FamilyNotices() {

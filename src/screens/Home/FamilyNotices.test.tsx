@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native'
 
-import { buildPhoneSeed, DANA, GRANDPA_JOE, LUIS } from '../../dev/demoFamily'
-import { buildDrive } from '../../test/builders'
-import { renderApp } from '../../test/renderApp'
-import { renderAppWithOtherPhone } from '../../test/renderAppWithOtherPhone'
-import { pressButtons } from '../../test/userSteps'
+import {
+    buildPhoneSeed,
+    DANA,
+    GRANDPA_JOE,
+    LUIS,
+} from '../../../dev/demoFamily'
+import { buildDrive } from '../../../test/builders'
+import { renderApp } from '../../../test/renderApp'
+import { renderAppWithOtherPhone } from '../../../test/renderAppWithOtherPhone'
+import { pressButtons } from '../../../test/userSteps'
 
 function openHome(seed) {
     return renderApp({ seed: buildPhoneSeed(seed) })

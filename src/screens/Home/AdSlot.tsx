@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
-import { useServices } from '../context/ServicesProvider'
-import { useDriveBreak, useRunningDrives } from '../store/hooks'
+import { useServices } from '../../context/ServicesProvider'
+import { useDriveBreak, useRunningDrives } from '../../store/hooks'
 
 /** The banner ad. Takes no space during any of the family's drives, after a failed load, or without a provider. */
 export function AdSlot() {

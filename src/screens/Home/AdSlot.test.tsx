@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
-import { buildPhoneSeed, DANA, RILEY, SAM } from '../../dev/demoFamily'
-import { buildDrive } from '../../test/builders'
-import { FailingAdBanner } from '../../test/fakes/fakeComponents'
-import { renderApp } from '../../test/renderApp'
+import { buildPhoneSeed, DANA, RILEY, SAM } from '../../../dev/demoFamily'
+import { buildDrive } from '../../../test/builders'
+import { FailingAdBanner } from '../../../test/fakes/fakeComponents'
+import { renderApp } from '../../../test/renderApp'
 
 const queryAd = () =>
     screen.queryByText('Test ad', { includeHiddenElements: true })
