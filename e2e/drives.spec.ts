@@ -1,22 +1,18 @@
 import type { Page } from '@playwright/test'
 
 import { MS_PER_MINUTE } from '../src/domain/localDate'
-import { expect, test, type OpenPhone } from './fixtures'
+import { expect, test } from './fixtures'
 import {
-    chooseState,
+    addDrive,
+    addTeen,
     createFamily,
-    joinFamily,
+    getButton,
     openTab,
+    openTwoPhones,
     pressButton,
 } from './flows'
 
 const SYNC_LIMIT = { timeout: 10_000 }
-
-async function openFamilyPhones(openPhone: OpenPhone) {
-    const [danaPhone, luisPhone] = await Promise.all([openPhone(), openPhone()])
-    await joinFamily(luisPhone, await createFamily(danaPhone))
-    return { danaPhone, luisPhone }
-}
 
 /** Timed drives start in the past, because the server's clock cannot be moved. */
 async function setClockMinutesAgo(page: Page, minutes: number) {
@@ -29,12 +25,6 @@ async function startDriveMinutesAgo(page: Page, minutes: number) {
     await expect(page.getByRole('timer')).toBeVisible()
 }
 
-/** Adds the 30 minutes that the form suggests. */
-async function addDrive(page: Page) {
-    await pressButton(page, 'Add drive')
-    await pressButton(page, 'Save')
-}
-
 function getDriveRow(page: Page, minutes = 30) {
     return page.getByRole('button', {
         name: new RegExp(`^(Today|Yesterday), .*, ${minutes} minutes(,|$)`),
@@ -44,21 +34,21 @@ function getDriveRow(page: Page, minutes = 30) {
 test('acceptance check 4: ending a 30-minute drive adds 0.5 h on the other phone', async ({
     openPhone,
 }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await startDriveMinutesAgo(danaPhone, 30.2)
     await setClockMinutesAgo(danaPhone, 0)
 
     await pressButton(danaPhone, 'End drive')
 
-    await expect(
-        luisPhone.getByRole('button', { name: /0\.5 of 65 hours/ }),
-    ).toBeVisible(SYNC_LIMIT)
+    await expect(getButton(luisPhone, /0\.5 of 65 hours/)).toBeVisible(
+        SYNC_LIMIT,
+    )
 })
 
 test('acceptance check 8: a drive added offline reaches the other phone after reconnecting', async ({
     openPhone,
 }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await danaPhone.context().setOffline(true)
     await addDrive(danaPhone)
     await expect(getDriveRow(danaPhone)).toContainText('Not synced')
@@ -75,20 +65,18 @@ test('acceptance check 8: a drive added offline reaches the other phone after re
 test('a running drive replaces Start on the other phone', async ({
     openPhone,
 }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
 
     await pressButton(danaPhone, 'Start drive')
 
     await expect(luisPhone.getByText('Drive in progress by Dana')).toBeVisible(
         SYNC_LIMIT,
     )
-    await expect(
-        luisPhone.getByRole('button', { name: 'Start drive' }),
-    ).toBeHidden()
+    await expect(getButton(luisPhone, 'Start drive')).toBeHidden()
 })
 
 test('the other phone can end a running drive', async ({ openPhone }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await startDriveMinutesAgo(danaPhone, 30.2)
     await pressButton(luisPhone, /^Drive in progress by Dana/)
 
@@ -102,7 +90,7 @@ test('the other phone can end a running drive', async ({ openPhone }) => {
 test('a trip with a break reaches the other phone as two drives', async ({
     openPhone,
 }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await startDriveMinutesAgo(danaPhone, 60.4)
     await setClockMinutesAgo(danaPhone, 40.2)
     await pressButton(danaPhone, 'Pause')
@@ -117,7 +105,7 @@ test('a trip with a break reaches the other phone as two drives', async ({
 })
 
 test('Delete and Undo both reach the other phone', async ({ openPhone }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await addDrive(danaPhone)
     await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
     await getDriveRow(danaPhone).click()
@@ -133,16 +121,10 @@ test('Delete and Undo both reach the other phone', async ({ openPhone }) => {
 test('a moved drive is in the other teen’s log on the other phone', async ({
     openPhone,
 }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await addDrive(danaPhone)
-    await openTab(luisPhone, 'Family')
-    await pressButton(luisPhone, 'Add teen')
-    await luisPhone.getByRole('textbox').fill('Tess')
-    await pressButton(luisPhone, 'Add')
-    await chooseState(luisPhone, 'Ohio')
-    await expect(
-        luisPhone.getByRole('button', { name: 'Tess, switch teen' }),
-    ).toBeVisible()
+    await addTeen(luisPhone, 'Tess', 'Ohio')
+    await expect(getButton(luisPhone, 'Tess, switch teen')).toBeVisible()
 
     await getDriveRow(danaPhone).click()
     await danaPhone.getByRole('radio', { name: 'Tess' }).click()
@@ -169,19 +151,30 @@ test('a double tap on Save adds one drive and closes the form', async ({
     await createFamily(phone)
     await pressButton(phone, 'Add drive')
 
-    await phone.getByRole('button', { name: 'Save', exact: true }).dblclick()
+    await getButton(phone, 'Save').dblclick()
 
     await expect(phone.getByRole('tab', { name: 'Home' })).toBeVisible()
     await openTab(phone, 'Home')
     await expect(getDriveRow(phone)).toHaveCount(1)
 })
 
+test('a double tap on Start starts one drive', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+
+    await getButton(danaPhone, 'Start drive').dblclick()
+
+    await expect(danaPhone.getByRole('timer')).toBeVisible()
+    await expect(
+        getButton(luisPhone, 'Sam is driving. Open the timer'),
+    ).toHaveCount(1, SYNC_LIMIT)
+})
+
 test('a double tap on End logs one drive', async ({ openPhone }) => {
-    const { danaPhone, luisPhone } = await openFamilyPhones(openPhone)
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await startDriveMinutesAgo(danaPhone, 30.2)
     await setClockMinutesAgo(danaPhone, 0)
 
-    await danaPhone.getByRole('button', { name: 'End drive' }).dblclick()
+    await getButton(danaPhone, 'End drive').dblclick()
 
     await expect(getDriveRow(luisPhone)).toHaveCount(1, SYNC_LIMIT)
 })

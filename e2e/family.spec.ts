@@ -1,35 +1,28 @@
 import type { Page } from '@playwright/test'
 
-import { expect, test, type OpenPhone } from './fixtures'
+import { expect, test } from './fixtures'
 import {
-    chooseState,
+    addDrive,
+    addTeen,
     createFamily,
+    getButton,
     getFamilyCode,
     joinFamily,
     openTab,
+    openTwoPhones,
     pressButton,
     submitJoinForm,
 } from './flows'
 
-const getButton = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name })
 const getMemberRows = (page: Page) => getButton(page, /, (Adult|Teen)\b/)
 const getAccessEndedHeading = (page: Page) =>
     page.getByRole('heading', { name: 'Access ended' })
 
 /** Saves the form's default drive, the 30 minutes before now, and waits until it has synced. */
 async function addHalfHourDrive(page: Page) {
-    await pressButton(page, 'Add drive')
-    await pressButton(page, 'Save')
+    await addDrive(page)
     await expect(getButton(page, /^0\.5 of/)).toBeVisible()
-    await expect(getButton(page, 'Not synced')).toHaveCount(0)
-}
-
-async function openTwoPhones(openPhone: OpenPhone) {
-    const [danaPhone, luisPhone] = await Promise.all([openPhone(), openPhone()])
-    const code = await createFamily(danaPhone)
-    await joinFamily(luisPhone, code.toLowerCase())
-    return { danaPhone, luisPhone, code }
+    await expect(getButton(page, /Not synced/)).toHaveCount(0)
 }
 
 async function removeLuis(danaPhone: Page) {
@@ -75,11 +68,7 @@ test('acceptance check 12: a second teen has a separate log and goal on both pho
     const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
     await addHalfHourDrive(danaPhone)
 
-    await openTab(danaPhone, 'Family')
-    await pressButton(danaPhone, 'Add teen')
-    await danaPhone.getByRole('textbox', { name: 'Teen’s name' }).fill('Riley')
-    await pressButton(danaPhone, 'Add')
-    await chooseState(danaPhone, 'Texas')
+    await addTeen(danaPhone, 'Riley', 'Texas')
 
     await expect(getButton(danaPhone, /^0\.0 of 30 hours/)).toBeVisible()
     await expect(getButton(luisPhone, 'Sam, switch teen')).toBeVisible()

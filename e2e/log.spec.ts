@@ -1,35 +1,24 @@
 import { expect, test } from './fixtures'
-import { createFamily, joinFamily, openTab, pressButton } from './flows'
+import {
+    addDrive,
+    createFamily,
+    getButton,
+    openTab,
+    openTwoPhones,
+    pressButton,
+} from './flows'
 import { printPdf } from './printPdf'
 import { swipeLeft } from './swipeLeft'
-
-async function addDrive(page, { date, start, end }) {
-    await pressButton(page, 'Add drive')
-    const fields = { Date: date, Start: start, End: end }
-    for (const [label, value] of Object.entries(fields)) {
-        await pressButton(page, new RegExp(`^${label},`))
-        await page.getByLabel(label, { exact: true }).fill(value)
-        await pressButton(page, 'OK')
-    }
-    await pressButton(page, 'Save')
-}
-
-async function openTwoPhones(openPhone) {
-    const danaPhone = await openPhone()
-    const luisPhone = await openPhone()
-    await joinFamily(luisPhone, await createFamily(danaPhone))
-    return { danaPhone, luisPhone }
-}
 
 function getParallelParking(page) {
     return page.getByRole('checkbox', { name: 'Parallel parking' })
 }
 
 function getMorningDrive(page) {
-    return page.getByRole('button', { name: /^Mon, Jan 5, 2026, 10:00 –/ })
+    return getButton(page, /^Mon, Jan 5, 2026, 10:00 –/)
 }
 
-const MORNING_DRIVE = { date: '2026-01-05', start: '10:00', end: '10:45' }
+const MORNING_DRIVE = { Date: '2026-01-05', Start: '10:00', End: '10:45' }
 
 test('acceptance check 9: the PDF lists 3 rows with all columns, the totals and a signature line', async ({
     openPhone,
@@ -37,9 +26,9 @@ test('acceptance check 9: the PDF lists 3 rows with all columns, the totals and 
 }) => {
     const phone = await openPhone()
     await createFamily(phone)
-    await addDrive(phone, { date: '2026-01-07', start: '19:10', end: '19:45' })
+    await addDrive(phone, { Date: '2026-01-07', Start: '19:10', End: '19:45' })
     await addDrive(phone, MORNING_DRIVE)
-    await addDrive(phone, { date: '2026-01-06', start: '11:30', end: '12:15' })
+    await addDrive(phone, { Date: '2026-01-06', Start: '11:30', End: '12:15' })
     await openTab(phone, 'Log')
 
     await pressButton(phone, 'Export PDF')
@@ -78,7 +67,8 @@ test('acceptance check 10: a tick raises the counter and shows on the other phon
 test('a skill that both phones tick offline is one tick', async ({
     openPhone,
 }) => {
-    const phones = Object.values(await openTwoPhones(openPhone))
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+    const phones = [danaPhone, luisPhone]
     for (const phone of phones) {
         await openTab(phone, 'Skills')
         await phone.context().setOffline(true)
@@ -124,7 +114,5 @@ test('a swipe reveals Edit, which opens the drive', async ({ openPhone }) => {
     await swipeLeft(getMorningDrive(phone))
     await pressButton(phone, 'Edit')
 
-    await expect(
-        phone.getByRole('button', { name: 'End, 10:45 AM' }),
-    ).toBeVisible()
+    await expect(getButton(phone, 'End, 10:45 AM')).toBeVisible()
 })

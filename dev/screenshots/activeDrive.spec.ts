@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { pressButton } from '../../e2e/flows'
 import type { Drive } from '../../src/domain/records'
 import { buildDrive } from '../../test/builders'
 import { buildPhoneSeed, DANA, GRANDPA_JOE, LUIS, SAM } from '../demoFamily'
@@ -21,8 +22,6 @@ function openTimer(drive: Partial<Drive>, seed: Partial<PhoneSeed> = {}) {
 }
 
 const waitForTimer = (page: Page) => page.getByRole('timer').waitFor()
-const pressButton = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name }).click()
 
 const sunsetDrive = {
     ...openTimer({ start: '2027-01-10T16:30-05:00', rain: true }),
@@ -80,6 +79,7 @@ captureScenario('active-drive-break', sunsetDrive, async (page) => {
 
 captureScenario('active-drive-resumed', sunsetDrive, async (page) => {
     await pressButton(page, 'Pause')
+    await page.clock.fastForward('05:00')
     await pressButton(page, 'Resume')
 })
 

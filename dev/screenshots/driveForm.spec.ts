@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test'
 
+import { getButton, pickDateTime } from '../../e2e/flows'
 import type { Drive } from '../../src/domain/records'
 import { buildDrive } from '../../test/builders'
 import {
@@ -46,21 +47,13 @@ function openForm(
     }
 }
 
-const getButton = (page: Page, name: string) =>
-    page.getByRole('button', { name, exact: true })
 const waitForForm = (page: Page) =>
     page.getByRole('checkbox', { name: 'Rain' }).waitFor()
-
-async function pickValue(page: Page, label: string, value: string) {
-    await page.getByRole('button', { name: `${label}, ` }).click()
-    await page.getByLabel(label, { exact: true }).fill(value)
-    await getButton(page, 'OK').click()
-}
 
 function captureTimeError(name: string, values: Record<string, string>) {
     captureScenario(`drive-form-${name}`, openForm('/drive'), async (page) => {
         for (const [label, value] of Object.entries(values))
-            await pickValue(page, label, value)
+            await pickDateTime(page, label, value)
         await getButton(page, 'Save').click()
     })
 }
