@@ -26,13 +26,14 @@ export function addDevice(
 
     const { memberId, name, role } = input
     const members = stored.listRecords('members')
-    const namesakes = members.filter(
+    const matchingMembers = members.filter(
         (other) => other.role === role && isSameName(other.name, name),
     )
-    const namesake = namesakes.find((other) => other.active) ?? namesakes[0]
-    if (namesake?.active && !input.replacesExistingMember)
+    const matchingMember =
+        matchingMembers.find((other) => other.active) ?? matchingMembers[0]
+    if (matchingMember?.active && !input.replacesExistingMember)
         throw new Refusal(409, 'member_exists')
-    if (!namesake?.active && findMemberLimitError(members))
+    if (!matchingMember?.active && findMemberLimitError(members))
         throw new Refusal(409, 'member_limit')
 
     const now = new Date().toISOString()
@@ -41,7 +42,7 @@ export function addDevice(
         ? String(members.length).padStart(8, '0') + memberId.slice(8)
         : memberId
     const member: Member = {
-        ...(namesake ?? {
+        ...(matchingMember ?? {
             id,
             familyId: family.id,
             name,

@@ -10,7 +10,7 @@ function buildJanuaryDrive(start, minutes, overrides = {}) {
     })
 }
 
-function countIn(stateCode, drives) {
+function calculateStateTotals(stateCode, drives) {
     return calculateTotals(buildTeen({ stateCode }), drives)
 }
 
@@ -27,7 +27,7 @@ describe('plain sums', () => {
             weatherMinutes: 45,
         }
 
-        expect(countIn('PA', drives)).toEqual({
+        expect(calculateStateTotals('PA', drives)).toEqual({
             logged: expected,
             counted: expected,
         })
@@ -40,7 +40,7 @@ describe('plain sums', () => {
             buildDrive({ teenId: 'riley' }),
         ]
 
-        expect(countIn('PA', drives).logged.totalMinutes).toBe(0)
+        expect(calculateStateTotals('PA', drives).logged.totalMinutes).toBe(0)
     })
 
     it('adds earlier hours as entered, beyond any cap', () => {
@@ -66,15 +66,31 @@ describe('night offsets', () => {
     })
 
     it('counts the first 30 minutes after sunset as day in California', () => {
-        expect(countIn('CA', [californiaDrive])).toMatchObject({
+        expect(calculateStateTotals('CA', [californiaDrive])).toMatchObject({
             logged: { nightMinutes: 30 },
             counted: { nightMinutes: 0, dayMinutes: 60 },
         })
     })
 
     it('counts the last 30 minutes before sunset as night in Maryland', () => {
-        expect(countIn('MD', [californiaDrive]).counted.nightMinutes).toBe(60)
+        expect(
+            calculateStateTotals('MD', [californiaDrive]).counted.nightMinutes,
+        ).toBe(60)
     })
+
+    it.each([
+        ['OH', '2026-10-20T18:45-04:00', { lat: 40, lon: -83 }, 30],
+        ['MD', '2026-12-01T16:00-05:00', { lat: 39.14, lon: -76.8 }, 45],
+    ])(
+        'applies the offset of %s to an hour from %s',
+        (stateCode, start, position, expectedMinutes) => {
+            const drive = buildDrive({ start, minutes: 60, ...position })
+
+            expect(
+                calculateStateTotals(stateCode, [drive]).counted.nightMinutes,
+            ).toBe(expectedMinutes)
+        },
+    )
 
     it('counts night in Maryland for a drive that ends at sunset', () => {
         const drive = buildDrive({
@@ -84,7 +100,7 @@ describe('night offsets', () => {
             lon: -119.35,
         })
 
-        expect(countIn('MD', [drive])).toMatchObject({
+        expect(calculateStateTotals('MD', [drive])).toMatchObject({
             logged: { nightMinutes: 0 },
             counted: { nightMinutes: 30 },
         })
@@ -98,7 +114,7 @@ describe('caps', () => {
             buildJanuaryDrive('05T13:00', 150),
         ]
 
-        expect(countIn('TX', drives)).toMatchObject({
+        expect(calculateStateTotals('TX', drives)).toMatchObject({
             logged: { totalMinutes: 200 },
             counted: { totalMinutes: 120 },
         })
@@ -110,7 +126,7 @@ describe('caps', () => {
             buildJanuaryDrive('05T20:00', 90),
         ]
 
-        expect(countIn('TX', drives).counted).toMatchObject({
+        expect(calculateStateTotals('TX', drives).counted).toMatchObject({
             nightMinutes: 90,
             dayMinutes: 30,
         })
@@ -118,8 +134,9 @@ describe('caps', () => {
 
     it('does not cap bad-weather minutes', () => {
         expect(
-            countIn('TX', [buildJanuaryDrive('05T09:00', 180, { rain: true })])
-                .counted.weatherMinutes,
+            calculateStateTotals('TX', [
+                buildJanuaryDrive('05T09:00', 180, { rain: true }),
+            ]).counted.weatherMinutes,
         ).toBe(180)
     })
 
@@ -129,7 +146,9 @@ describe('caps', () => {
             buildJanuaryDrive('06T10:00', 120),
         ]
 
-        expect(countIn('TX', drives).counted.totalMinutes).toBe(240)
+        expect(calculateStateTotals('TX', drives).counted.totalMinutes).toBe(
+            240,
+        )
     })
 
     it('counts 10 hours from Monday to Sunday in North Carolina', () => {
@@ -137,22 +156,26 @@ describe('caps', () => {
             buildJanuaryDrive(`${day}T09:00`, 360),
         )
 
-        expect(countIn('NC', drives).counted.totalMinutes).toBe(960)
+        expect(calculateStateTotals('NC', drives).counted.totalMinutes).toBe(
+            960,
+        )
     })
 })
 
 describe('night or bad weather in Alaska', () => {
     it('counts a tagged daytime drive whole', () => {
         expect(
-            countIn('AK', [buildJanuaryDrive('05T10:00', 40, { snow: true })])
-                .counted.nightMinutes,
+            calculateStateTotals('AK', [
+                buildJanuaryDrive('05T10:00', 40, { snow: true }),
+            ]).counted.nightMinutes,
         ).toBe(40)
     })
 
     it('counts a tagged night drive once', () => {
         expect(
-            countIn('AK', [buildJanuaryDrive('05T20:00', 40, { snow: true })])
-                .counted.nightMinutes,
+            calculateStateTotals('AK', [
+                buildJanuaryDrive('05T20:00', 40, { snow: true }),
+            ]).counted.nightMinutes,
         ).toBe(40)
     })
 
@@ -175,7 +198,7 @@ describe('overlapping drives', () => {
             buildJanuaryDrive('05T14:30', 60),
         ]
 
-        expect(countIn('PA', drives)).toMatchObject({
+        expect(calculateStateTotals('PA', drives)).toMatchObject({
             logged: { totalMinutes: 120 },
             counted: { totalMinutes: 90 },
         })
@@ -187,7 +210,7 @@ describe('overlapping drives', () => {
             buildJanuaryDrive('05T20:00', 60),
         ]
 
-        expect(countIn('PA', drives).counted.nightMinutes).toBe(60)
+        expect(calculateStateTotals('PA', drives).counted.nightMinutes).toBe(60)
     })
 
     it('keeps the weather tag of a drive that lies inside another', () => {
@@ -196,7 +219,7 @@ describe('overlapping drives', () => {
             buildJanuaryDrive('05T14:10', 20, { rain: true }),
         ]
 
-        expect(countIn('PA', drives).counted).toMatchObject({
+        expect(calculateStateTotals('PA', drives).counted).toMatchObject({
             totalMinutes: 60,
             weatherMinutes: 20,
         })

@@ -43,13 +43,13 @@ export function sumTotals(
         counted: createTotals(0, 0, 0),
     }
     for (const { logged, counted } of parts) {
-        addInto(sum.logged, logged)
-        addInto(sum.counted, counted)
+        addToTotals(sum.logged, logged)
+        addToTotals(sum.counted, counted)
     }
     return sum
 }
 
-function addInto(sum: Totals, part: Totals): void {
+function addToTotals(sum: Totals, part: Totals): void {
     sum.totalMinutes += part.totalMinutes
     sum.dayMinutes += part.dayMinutes
     sum.nightMinutes += part.nightMinutes

@@ -56,10 +56,10 @@ export function selectLinkableTeens(state: AppState): readonly Teen[] {
 /** The one linkable teen with the name of this phone's member. */
 export function selectTeenToLink(state: AppState): Teen | undefined {
     const ownName = selectOwnMember(state)?.name ?? ''
-    const namesakes = selectLinkableTeens(state).filter((teen) =>
+    const matchingTeens = selectLinkableTeens(state).filter((teen) =>
         isSameName(teen.name, ownName),
     )
-    return namesakes.length === 1 ? namesakes[0] : undefined
+    return matchingTeens.length === 1 ? matchingTeens[0] : undefined
 }
 
 export function selectDrives(

@@ -4,6 +4,7 @@ import type { SyncContext } from './syncContext'
 
 // Past this, the server is more likely at fault than the records.
 const MAX_FAILURES_PER_PASS = 3
+const FAMILY_KEY = 'family'
 
 /** Pushes the family, then its pending records, one request at a time. */
 export function createOutboxPusher(context: SyncContext) {
@@ -11,43 +12,18 @@ export function createOutboxPusher(context: SyncContext) {
     const failureCounts = new Map<string, number>()
     let activePass: Promise<PushOutcome> | null = null
 
-    /** Returns null when there is nothing to send. Adds what fails to `failedKeys`. */
-    function pushNext(failedKeys: Set<string>): Promise<PushOutcome> | null {
+    /** The next request that has not failed in this pass, or null when there is none. */
+    function findNextPush(failedKeys: ReadonlySet<string>) {
         const state = store.getState()
         const { session } = state
         if (!session || session.hasAccessEnded) return null
         if (session.code === null) {
-            return failedKeys.has('family')
-                ? null
-                : trackFailure(
-                      'family',
-                      pushFamily(context, session),
-                      failedKeys,
-                  )
+            if (failedKeys.has(FAMILY_KEY)) return null
+            return { key: FAMILY_KEY, send: () => pushFamily(context, session) }
         }
         const item = findNextItem(state, failureCounts, failedKeys)
-        return item
-            ? trackFailure(
-                  item.key,
-                  pushRecord(context, session, item),
-                  failedKeys,
-              )
-            : null
-    }
-
-    async function trackFailure(
-        key: string,
-        push: Promise<PushOutcome>,
-        failedKeys: Set<string>,
-    ) {
-        const outcome = await push
-        if (outcome === 'settled') {
-            failureCounts.delete(key)
-        } else {
-            failedKeys.add(key)
-            failureCounts.set(key, (failureCounts.get(key) ?? 0) + 1)
-        }
-        return outcome
+        if (!item) return null
+        return { key: item.key, send: () => pushRecord(context, session, item) }
     }
 
     async function runPass(): Promise<PushOutcome> {
@@ -57,10 +33,19 @@ export function createOutboxPusher(context: SyncContext) {
             // Lets the caller assign `activePass`, and the action that queued a record finish.
             await Promise.resolve()
             while (failedKeys.size < MAX_FAILURES_PER_PASS) {
-                const push = pushNext(failedKeys)
+                const push = findNextPush(failedKeys)
                 if (!push) break
-                const outcome = await push
-                if (outcome !== 'settled') passOutcome = outcome
+                const outcome = await push.send()
+                if (outcome === 'settled') {
+                    failureCounts.delete(push.key)
+                    continue
+                }
+                passOutcome = outcome
+                failedKeys.add(push.key)
+                failureCounts.set(
+                    push.key,
+                    (failureCounts.get(push.key) ?? 0) + 1,
+                )
             }
         } finally {
             activePass = null

@@ -23,7 +23,7 @@ it('links a teen who creates the family to their log', async () => {
     expect(lists.teens).toMatchObject([{ memberId: session.memberId }])
 })
 
-it('returns the existing adult instead of adding a namesake', async () => {
+it('returns the existing adult instead of adding a duplicate', async () => {
     const phone = await createTestFamily().openPhone()
 
     expect(phone.actions.addSupervisor('LEE')).toEqual({

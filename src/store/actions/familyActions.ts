@@ -76,10 +76,10 @@ export function createFamilyActions(context: ActionContext) {
             name: string,
         ): ActionResult<'member_limit', { memberId: string }> => {
             const state = getState()
-            const namesake = selectActiveAdults(state).find((adult) =>
+            const matchingAdult = selectActiveAdults(state).find((adult) =>
                 isSameName(adult.name, name),
             )
-            if (namesake) return { isOk: true, memberId: namesake.id }
+            if (matchingAdult) return { isOk: true, memberId: matchingAdult.id }
             const limitError = findMemberLimitError(state.lists.members)
             if (limitError) return createFailure('member_limit', limitError)
 

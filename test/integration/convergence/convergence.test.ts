@@ -5,10 +5,10 @@ import { createApiClient } from '../../../src/api/apiClient'
 import { RECORD_KINDS } from '../../../src/store/recordKinds'
 import { startRealServer } from '../realServer'
 import {
-    createWorld,
+    createSimulation,
     listAllRecords,
     runSchedule,
-    settleWorld,
+    settleSimulation,
 } from './schedule'
 
 const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 25)
@@ -43,16 +43,16 @@ it.concurrent.for(SEEDS)(
     async (seed, { expect, onTestFinished }) => {
         const server = await startRealServer()
         onTestFinished(server.stop)
-        const world = await createWorld(server)
+        const simulation = await createSimulation(server)
 
-        await runSchedule(world, seed)
-        await settleWorld(world)
+        await runSchedule(simulation, seed)
+        await settleSimulation(simulation)
 
-        const serverRecords = await listServerRecords(world)
+        const serverRecords = await listServerRecords(simulation)
         const finalById = new Map(
             serverRecords.map((record) => [record.id, record]),
         )
-        const lostChanges = world.savedChanges.filter(
+        const lostChanges = simulation.savedChanges.filter(
             ({ saved, replaced }) =>
                 !finalById.has(saved.id) ||
                 isDeepStrictEqual(finalById.get(saved.id), replaced),
@@ -61,7 +61,7 @@ it.concurrent.for(SEEDS)(
             [],
         )
 
-        for (const { client, queuedVersions, errors } of world.phones) {
+        for (const { client, queuedVersions, errors } of simulation.phones) {
             const { outbox } = client.getState()
             const newerVersions = [...queuedVersions.values()].filter(
                 (version) =>

@@ -28,7 +28,7 @@ async function saveChange(step) {
         .filter(({ saved, replaced }) => saved !== replaced)
     await client.store.flushWrites()
     if (!client.getState().hasWriteFailed)
-        step.world.savedChanges.push(...changes)
+        step.simulation.savedChanges.push(...changes)
 }
 
 async function syncWithFault({ phone, choice }, send) {
@@ -46,7 +46,7 @@ const STEPS = {
     sync: ({ phone }) => phone.client.syncOnce(),
     push: ({ phone }) => phone.client.pushOutbox(),
     poll: ({ phone }) => phone.client.pullChanges(),
-    syncConcurrently: ({ world }) => syncAllPhones(world),
+    syncConcurrently: ({ simulation }) => syncAllPhones(simulation),
     setConnection({ phone, choice }) {
         phone.isOffline = choice % 2 === 0
     },
@@ -87,14 +87,14 @@ const STEPS = {
         await step.phone.client.pushOutbox()
         await step.phone.kill()
     },
-    restartServer: ({ world }) =>
-        Promise.all([syncAllPhones(world), world.server.restart()]),
-    async backUpOrRestore({ world, choice }) {
-        if (choice % 2 === 0) await world.backup.restore()
+    restartServer: ({ simulation }) =>
+        Promise.all([syncAllPhones(simulation), simulation.server.restart()]),
+    async backUpOrRestore({ simulation, choice }) {
+        if (choice % 2 === 0) await simulation.backup.restore()
         else
-            world.backup = await createFamilyBackup(
+            simulation.backup = await createFamilyBackup(
                 inject('databaseUrl'),
-                world.familyId,
+                simulation.familyId,
             )
     },
 }
@@ -119,7 +119,7 @@ const stepArbitrary = record({
 })
 
 /** Three phones in one new family, and a backup of it. */
-export async function createWorld(server) {
+export async function createSimulation(server) {
     const phones = await Promise.all(
         [0, 1, 2].map(() => openFaultyPhone(server.fetch)),
     )
@@ -134,22 +134,27 @@ export async function createWorld(server) {
     return { server, phones, familyId, backup, savedChanges: [] }
 }
 
-export async function runSchedule(world, seed: number) {
+export async function runSchedule(simulation, seed: number) {
     const steps = await sample(stepArbitrary, {
         seed,
         numRuns: STEP_COUNT,
         unbiased: true,
     })
     for (const [index, step] of steps.entries()) {
-        const phone = world.phones[step.phoneIndex]
+        const phone = simulation.phones[step.phoneIndex]
         // Doubled, because a step can run two actions.
-        await STEPS[step.name]({ ...step, world, phone, stepIndex: index * 2 })
+        await STEPS[step.name]({
+            ...step,
+            simulation,
+            phone,
+            stepIndex: index * 2,
+        })
         await phone.client.store.flushWrites()
     }
 }
 
 /** Syncs without faults, then reopens each app, so that what is compared is what was stored. */
-export async function settleWorld({ phones }) {
+export async function settleSimulation({ phones }) {
     for (const phone of phones) phone.isOffline = false
     // A round to find what the server lost, one to send it, one for what referred to it, and one to deliver.
     for (let round = 0; round < 4; round++) {
