@@ -12,14 +12,7 @@ const RUNNING_DRIVE = buildDrive({
 const DEMO_SEED = buildDemoSeed(NOW)
 const SEED = { ...DEMO_SEED, drives: [...DEMO_SEED.drives, RUNNING_DRIVE] }
 
-const CONTROL_ROLES = [
-    'button',
-    'link',
-    'tab',
-    'radio',
-    'checkbox',
-    'switch',
-]
+const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch']
 
 const SCREENS = [
     { name: 'Welcome', path: '/welcome' },
@@ -34,8 +27,8 @@ const SCREENS = [
         seed: SEED,
     },
     // Its chips reach the size through `hitSlop`, which a browser lacks.
-{ name: 'Add drive', path: '/drive', seed: SEED, roles: ['button'] },
-    
+    { name: 'Add drive', path: '/drive', seed: SEED, roles: ['button'] },
+    { name: 'Goal', path: '/goal', seed: SEED },
     { name: 'Form totals', path: '/form-totals', seed: SEED },
     { name: 'Settings', path: '/settings', seed: SEED },
 ]
@@ -52,7 +45,14 @@ for (const { name, path, seed, roles = CONTROL_ROLES } of SCREENS) {
             { scenario: { seed } },
         )
         await page.goto(path)
-        const controls = page.locator(roles.map((role) => `[role=${role}]:visible:not([aria-hidden=true] *)`).join())
+        const controls = page.locator(
+            roles
+                .map(
+                    (role) =>
+                        `[role=${role}]:visible:not([aria-hidden=true] *)`,
+                )
+                .join(),
+        )
         await controls.first().waitFor()
 
         const sizes = await controls.evaluateAll((elements) =>

@@ -1,8 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { Dimensions, ScrollView } from 'react-native'
 
 import { buildPhoneSeed } from '../../dev/demoFamily'
 import {
+    dismissDialogWithSystem,
+    reportLayout,
     setKeyboardHeight,
     setSafeAreaInsets,
 } from '../../test/fakes/fakeSystemUi'
@@ -43,7 +45,7 @@ describe('size', () => {
         setKeyboardHeight(336)
         await openNameDialog()
 
-        await fireEvent(screen.getByTestId('dialog-content'), 'layout')
+        await reportLayout(screen.getByTestId('dialog-content'))
 
         expect(scrollToEnd).toHaveBeenCalledTimes(1)
     })
@@ -64,7 +66,7 @@ describe('screen readers', () => {
         const moveScreenReaderFocus = jest.fn()
         await openNameDialog({ moveScreenReaderFocus })
 
-        await fireEvent(screen.getByText('Add supervisor'), 'layout')
+        await reportLayout(screen.getByText('Add supervisor'))
 
         expect(moveScreenReaderFocus.mock.lastCall[0].props.role).toBe(
             'heading',
@@ -84,8 +86,19 @@ describe('screen readers', () => {
 
         expect(screen.getByRole('button', { name: 'Menu' })).toBeOnTheScreen()
     })
+})
 
-    it('cannot dismiss it while its request runs', async () => {
+describe('Android back and the VoiceOver escape gesture', () => {
+    it('close the dialog and keep its screen', async () => {
+        const { getPathname } = await openNameDialog()
+
+        await dismissDialogWithSystem()
+
+        expect(screen.queryByLabelText('Supervisor’s name')).toBeNull()
+        expect(getPathname()).toBe('/family')
+    })
+
+    it('do nothing while its request runs', async () => {
         const { user, server } = await renderApp({
             seed: buildPhoneSeed(),
             path: '/family',
@@ -93,7 +106,7 @@ describe('screen readers', () => {
         server.setDelayMs(2000)
         await pressButtons(user, 'Replace code', 'Replace')
 
-        await fireEvent(screen.getByTestId('modal'), 'accessibilityEscape')
+        await dismissDialogWithSystem()
 
         expect(screen.getByText('Replace the code?')).toBeOnTheScreen()
     })

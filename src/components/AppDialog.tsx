@@ -25,6 +25,7 @@ import { AppButton } from './AppButton'
 import { AppText } from './AppText'
 
 const MAX_WIDTH = 400
+const SIDE_MARGIN = 20
 
 export interface DialogAction {
     label: string
@@ -56,7 +57,7 @@ function useDialogBounds() {
         bottomOffset,
         // Not percentages: on iOS, Paper puts `width` on an outer view and `maxHeight` on an inner one.
         size: {
-            width: Math.min(MAX_WIDTH, width - 2 * GUTTER),
+            width: Math.min(MAX_WIDTH, width - 2 * SIDE_MARGIN),
             maxHeight:
                 height - insets.top - insets.bottom - bottomOffset - GUTTER,
         },

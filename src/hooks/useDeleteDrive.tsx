@@ -28,7 +28,9 @@ export function useDeleteDrive(onDeleted?: () => void): DriveDeletion {
 
     const undoDelete = () => {
         const result = actions.restoreDrive(drive.id)
-        showSnackbar(result.isOk ? 'Drive restored' : result.message)
+        showSnackbar(
+            result.isOk ? 'Drive restored' : `Not restored. ${result.message}`,
+        )
     }
     const deleteDrive = () => {
         actions.deleteDrive(drive.id)

@@ -24,7 +24,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     const discardDialog = blockedNavigation && (
         <AppDialog
             title="Discard changes?"
-            message="What you entered here has not been saved."
+            message="What you entered here hasn’t been saved."
             dismissLabel="Keep editing"
             onDismiss={() => {
                 setBlockedNavigation(null)

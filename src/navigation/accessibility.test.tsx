@@ -47,7 +47,7 @@ const SCREENS = [
     ['Form totals', { seed: SEED, path: '/form-totals' }],
     ['Recently deleted', { seed: SEED, path: '/recently-deleted' }],
     ['Settings', { seed: SEED, path: '/settings' }],
-].map(([name, options, buttonNames = []]) => [name, options, buttonNames])
+]
 
 function getText(view) {
     return typeof view === 'string' ? view : view.children.map(getText).join('')
@@ -83,13 +83,15 @@ function listVisibleViews(isMatch) {
         .filter((view) => !isHiddenFromAccessibility(view))
 }
 
-describe.each(SCREENS)('%s', (_name, options, buttonNames) => {
-    beforeEach(async () => {
+describe.each(SCREENS)('%s', (_name, options, buttonNames = []) => {
+    async function openScreen() {
         const { user } = await renderApp(options)
         await pressButtons(user, ...buttonNames)
-    })
+    }
 
-    it('gives each control a role and a name that a screen reader can reach', () => {
+    it('gives each control a role and a name that a screen reader can reach', async () => {
+        await openScreen()
+
         const controls = listVisibleViews(({ props }) => props.onClick)
 
         expect(controls).not.toHaveLength(0)
@@ -100,7 +102,9 @@ describe.each(SCREENS)('%s', (_name, options, buttonNames) => {
         ).toEqual([])
     })
 
-    it('stops text from growing past twice its size', () => {
+    it('stops text from growing past twice its size', async () => {
+        await openScreen()
+
         const texts = listVisibleViews(
             (view) =>
                 ['Text', 'TextInput'].includes(view.type) &&

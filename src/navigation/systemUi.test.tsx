@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { useColorScheme } from 'react-native'
 
 import { buildPhoneSeed } from '../../dev/demoFamily'
 import {
     getStatusBarStyle,
     navigateBackWithSystem,
+    reportLayout,
     setSafeAreaInsets,
 } from '../../test/fakes/fakeSystemUi'
 import { advanceTime, renderApp } from '../../test/renderApp'
@@ -103,13 +104,9 @@ describe('the keyboard', () => {
     it('leaves the focused field above Save', async () => {
         await openAddDrive()
 
-        await fireEvent(
-            screen.getByRole('button', { name: 'Save' }),
-            'layout',
-            {
-                nativeEvent: { layout: { height: 82 } },
-            },
-        )
+        await reportLayout(screen.getByRole('button', { name: 'Save' }), {
+            height: 82,
+        })
 
         expect(screen.getByTestId('screen-content')).toHaveProp(
             'bottomOffset',

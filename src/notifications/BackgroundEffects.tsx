@@ -1,6 +1,6 @@
+import { useRootBackgroundColor } from '../hooks/useRootBackgroundColor'
 import { useNotificationTaps } from './useNotificationTaps'
 import { useQuickAction } from './useQuickAction'
-import { useRootBackgroundColor } from './useRootBackgroundColor'
 import { useTimerAlerts } from './useTimerAlerts'
 import { useWeeklyReminder } from './useWeeklyReminder'
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 
@@ -39,6 +39,17 @@ export function setKeyboardHeight(height: number) {
     jest.mocked(useKeyboardState).mockImplementation((selectValue) =>
         selectValue({ height }),
     )
+}
+
+/** Jest performs no layout. */
+export async function reportLayout(view, layout = {}) {
+    await fireEvent(view, 'layout', { nativeEvent: { layout } })
+}
+
+/** Presses Android's back button, or makes the VoiceOver escape gesture on iOS. */
+export async function dismissDialogWithSystem() {
+    if (Platform.OS === 'android') await navigateBackWithSystem()
+    else await fireEvent(screen.getByTestId('modal'), 'accessibilityEscape')
 }
 
 export function getStatusBarStyle() {
