@@ -57,7 +57,7 @@ describe('size', () => {
 
         // On iOS, Paper wraps the surface in a second view, which takes the width.
         const [outerView] = screen.getAllByTestId(/^modal-surface/)
-        expect(outerView).toHaveStyle({ width: 400 })
+        expect(outerView).toHaveStyle({ width: 340 })
     })
 })
 

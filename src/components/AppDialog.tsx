@@ -24,7 +24,8 @@ import { useAppTheme } from '../theme/theme'
 import { AppButton } from './AppButton'
 import { AppText } from './AppText'
 
-const MAX_WIDTH = 400
+/** Narrower than the cards behind it, and wide enough for the iOS calendar. */
+const MAX_WIDTH = 340
 const SIDE_MARGIN = 20
 
 export interface DialogAction {

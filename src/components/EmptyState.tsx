@@ -37,7 +37,7 @@ export function EmptyState({
                     {description}
                 </AppText>
             ) : null}
-            {children}
+            {children ? <View style={styles.actions}>{children}</View> : null}
         </View>
     )
 }
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         marginBottom: 8,
     },
+    actions: { maxWidth: '100%', alignItems: 'center', gap: 8, marginTop: 8 },
     text: { textAlign: 'center', maxWidth: 320 },
 })

@@ -10,6 +10,8 @@ import { AppButton } from './AppButton'
 import { AppText } from './AppText'
 import { Card } from './Card'
 
+const ITEM_INSET = 10
+
 interface NoticeProps {
     icon: IconName
     title: string
@@ -82,7 +84,7 @@ const styles = StyleSheet.create({
     },
     rowAboveActions: { paddingBottom: 0 },
     text: { flex: 1, gap: 2 },
-    items: { paddingHorizontal: 4, paddingBottom: 4 },
+    items: { paddingHorizontal: ITEM_INSET, paddingBottom: ITEM_INSET },
     actions: {
         flexDirection: 'row',
         flexWrap: 'wrap',

@@ -36,10 +36,18 @@ export function ScreenLayout({
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
     const [footerHeight, setFooterHeight] = useState(0)
+    const [viewportHeight, setViewportHeight] = useState(0)
+    const [contentHeight, setContentHeight] = useState(0)
     const topInset = header ? 0 : insets.top
     const bottomInset = isTab ? 0 : insets.bottom
     const background = { backgroundColor: colors.background }
     const visibleFooterHeight = footer ? footerHeight : 0
+
+    // Marks where overflowing content scrolls out of view.
+    const borderColor =
+        Math.round(contentHeight - viewportHeight) > 0
+            ? colors.outlineVariant
+            : colors.background
 
     return (
         <View
@@ -53,6 +61,12 @@ export function ScreenLayout({
                     testID="screen-content"
                     bottomOffset={visibleFooterHeight + FOCUSED_FIELD_MARGIN}
                     keyboardShouldPersistTaps="handled"
+                    onLayout={(event) => {
+                        setViewportHeight(event.nativeEvent.layout.height)
+                    }}
+                    onContentSizeChange={(_width, height) => {
+                        setContentHeight(height)
+                    }}
                     contentContainerStyle={[
                         contentStyles.column,
                         styles.content,
@@ -70,7 +84,11 @@ export function ScreenLayout({
                     // On a tab, only a dialog opens the keyboard.
                     enabled={!isTab}
                     offset={{ opened: bottomInset }}
-                    style={[background, { paddingBottom: bottomInset }]}
+                    style={[
+                        styles.footerBar,
+                        background,
+                        { borderColor, paddingBottom: bottomInset },
+                    ]}
                 >
                     <View
                         onLayout={(event) => {
@@ -98,5 +116,6 @@ export const contentStyles = StyleSheet.create({
 const styles = StyleSheet.create({
     screen: { flex: 1 },
     content: { flexGrow: 1, gap: SECTION_GAP },
+    footerBar: { borderTopWidth: 1 },
     footer: { gap: 8, paddingTop: 8, paddingBottom: GUTTER },
 })
