@@ -33,6 +33,12 @@ export default defineConfig({
             testDir: 'dev/screenshots',
             dependencies: ['bundle'],
         },
+        {
+            name: 'store',
+            testDir: 'dev/screenshots',
+            testMatch: 'storeListing.capture.ts',
+            dependencies: ['bundle'],
+        },
     ],
     webServer: {
         command: `expo start dev --no-dev --localhost --port ${APP_PORT}`,

@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test'
 import { buildDemoSeed } from '../dev/demoFamily'
 import { MIN_TARGET_SIZE } from '../src/theme/metrics'
 import { buildDrive } from '../test/builders'
+import { openScenario } from './openScenario'
 
 const NOW = new Date('2027-01-10T18:00-05:00')
 const RUNNING_DRIVE = buildDrive({
@@ -40,11 +41,7 @@ for (const { name, path, seed, roles = CONTROL_ROLES } of SCREENS) {
         page,
     }) => {
         await page.clock.install({ time: NOW })
-        await page.addInitScript(
-            (testSetup) => Object.assign(globalThis, { testSetup }),
-            { scenario: { seed } },
-        )
-        await page.goto(path)
+        await openScenario(page, { seed }, path)
         const controls = page.locator(
             roles
                 .map(

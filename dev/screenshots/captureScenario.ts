@@ -1,5 +1,6 @@
 import { test, type Page } from '@playwright/test'
 
+import { openScenario } from '../../e2e/openScenario'
 import type { Scenario } from '../scenario'
 import { enlargeText } from './enlargeText'
 
@@ -9,7 +10,7 @@ export const NOW = new Date('2027-01-10T18:00-05:00')
 export const LONG_NAME = 'Maximiliana Wolfeschlegelstein-Hausenber'
 
 const OUTPUT_DIRECTORY = 'screenshots'
-const ANIMATION_DURATION_MS = 700
+export const ANIMATION_DURATION_MS = 700
 
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } }
 const LARGE_PHONE = { width: 430, height: 932, insets: { top: 59, bottom: 34 } }
@@ -64,11 +65,7 @@ export function captureScenario(
 
         await emulatePhone(LARGE_PHONE)
         await page.clock.install({ time: now })
-        await page.addInitScript(
-            (testSetup) => Object.assign(globalThis, { testSetup }),
-            { scenario },
-        )
-        await page.goto(path)
+        await openScenario(page, scenario, path)
         await reachState(page)
         await page.mouse.move(0, 0)
 
