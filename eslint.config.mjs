@@ -116,5 +116,13 @@ export default defineConfig(
         files: ['**/*.test.tsx'],
         extends: [testingLibrary.configs['flat/react']],
     },
+    {
+        files: ['bench/**', 'dev/screenshots/**'],
+        // These use the test runner to measure and to capture, after animations have settled.
+        rules: {
+            'sonarjs/assertions-in-tests': 'off',
+            'sonarjs/no-fixed-wait-in-tests': 'off',
+        },
+    },
     prettier,
 )
