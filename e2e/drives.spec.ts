@@ -104,18 +104,48 @@ test('a trip with a break reaches the other phone as two drives', async ({
     await expect(getDriveRow(luisPhone, 25)).toBeVisible(SYNC_LIMIT)
 })
 
-test('Delete and Undo both reach the other phone', async ({ openPhone }) => {
-    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
-    await addDrive(danaPhone)
-    await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
-    await getDriveRow(danaPhone).click()
-    await pressButton(danaPhone, 'Delete drive')
+/** Adds a drive, and deletes it once `otherPhone` shows it. */
+async function deleteSyncedDrive(phone: Page, otherPhone: Page) {
+    await addDrive(phone)
+    await getDriveRow(otherPhone).waitFor(SYNC_LIMIT)
+    await getDriveRow(phone).click()
+    await pressButton(phone, 'Delete drive')
+    await pressButton(phone, 'Delete')
+}
 
-    await pressButton(danaPhone, 'Delete')
+test('a deletion reaches the other phone', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+
+    await deleteSyncedDrive(danaPhone, luisPhone)
+
     await expect(getDriveRow(luisPhone)).toBeHidden(SYNC_LIMIT)
+})
+
+test('Undo after a deletion reaches the other phone', async ({ openPhone }) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+    await deleteSyncedDrive(danaPhone, luisPhone)
+    await getDriveRow(luisPhone).waitFor({ state: 'hidden', ...SYNC_LIMIT })
 
     await pressButton(danaPhone, 'Undo')
+
     await expect(getDriveRow(luisPhone)).toBeVisible(SYNC_LIMIT)
+})
+
+test('a drive names the member who edited it on the other phone', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+    await addDrive(danaPhone)
+    await getDriveRow(danaPhone).click()
+
+    await getDriveRow(luisPhone).click()
+    await luisPhone.getByRole('checkbox', { name: 'Fog' }).click()
+    await pressButton(luisPhone, 'Save')
+
+    await expect(danaPhone.getByText('Last edited by Luis')).toBeVisible(
+        SYNC_LIMIT,
+    )
+    await expect(danaPhone.getByText('Added by Dana')).toBeVisible()
 })
 
 test('a moved drive is in the other teen’s log on the other phone', async ({

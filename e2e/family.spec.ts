@@ -40,6 +40,13 @@ async function leaveFamily(page: Page) {
     await expect(getButton(page, 'Create family')).toBeVisible()
 }
 
+async function deleteFamily(page: Page) {
+    await openTab(page, 'Family')
+    await pressButton(page, 'Delete family')
+    await page.getByLabel('Type DELETE to confirm').fill('DELETE')
+    await pressButton(page, 'Delete')
+}
+
 test('acceptance check 1: a new Texas family sees 30 hours, 10 at night, and none logged', async ({
     openPhone,
 }) => {
@@ -99,6 +106,43 @@ test('a new phone takes over a member, and the old phone loses access', async ({
     await openTab(newPhone, 'Family')
     await expect(getMemberRows(newPhone)).toHaveText([/Dana.*This phone/])
     await expect(getAccessEndedHeading(oldPhone)).toBeVisible()
+})
+
+test('a supervisor without a phone takes over their member on joining', async ({
+    openPhone,
+}) => {
+    const [danaPhone, joePhone] = await Promise.all([openPhone(), openPhone()])
+    const code = await createFamily(danaPhone)
+    await openTab(danaPhone, 'Family')
+    await pressButton(danaPhone, 'Add supervisor')
+    await danaPhone.getByRole('textbox').fill('Joe')
+    await pressButton(danaPhone, 'Add')
+    await getButton(danaPhone, 'Joe, Adult · No phone').waitFor()
+
+    await pressButton(joePhone, 'Join with code')
+    await submitJoinForm(joePhone, code, { name: 'Joe' })
+    await pressButton(joePhone, 'Yes, that’s me')
+
+    await expect(getButton(danaPhone, /^Joe,/)).toHaveAccessibleName(
+        'Joe, Adult',
+    )
+})
+
+test('a teen removed on one phone and restored on the other returns with their drives', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+    await addHalfHourDrive(danaPhone)
+    await openTab(danaPhone, 'Family')
+    await pressButton(danaPhone, /^Sam, Pennsylvania/)
+    await pressButton(danaPhone, 'Remove teen')
+    await pressButton(danaPhone, 'Remove')
+
+    await pressButton(luisPhone, 'Menu')
+    await pressButton(luisPhone, 'Recently deleted')
+    await pressButton(luisPhone, /^Restore Sam/)
+
+    await expect(getButton(danaPhone, /^Sam,.*0\.5\sof\s65/)).toBeVisible()
 })
 
 test('a removed member can join again with the new code only', async ({
@@ -166,9 +210,7 @@ test('the adult who remains cannot leave', async ({ openPhone }) => {
     await expect(danaPhone.getByText('You’re the last adult')).toBeVisible()
 })
 
-test('deleting the family ends the teen’s access and retires the code', async ({
-    openPhone,
-}) => {
+test('deleting the family ends the teen’s access', async ({ openPhone }) => {
     const [adultPhone, teenPhone] = await Promise.all([
         openPhone(),
         openPhone(),
@@ -176,13 +218,18 @@ test('deleting the family ends the teen’s access and retires the code', async 
     const code = await createFamily(adultPhone)
     await joinFamily(teenPhone, code, { name: 'Sam', role: 'Teen' })
 
-    await openTab(adultPhone, 'Family')
-    await pressButton(adultPhone, 'Delete family')
-    await adultPhone.getByLabel('Type DELETE to confirm').fill('DELETE')
-    await pressButton(adultPhone, 'Delete')
+    await deleteFamily(adultPhone)
 
     await expect(getAccessEndedHeading(teenPhone)).toBeVisible()
+})
+
+test('the code of a deleted family is not found', async ({ openPhone }) => {
+    const adultPhone = await openPhone()
+    const code = await createFamily(adultPhone)
+    await deleteFamily(adultPhone)
+
     await pressButton(adultPhone, 'Join with code')
     await submitJoinForm(adultPhone, code)
+
     await expect(adultPhone.getByText('Code not found')).toBeVisible()
 })

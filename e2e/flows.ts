@@ -20,7 +20,7 @@ export async function openTab(page: Page, name: string) {
 }
 
 /** From the Goal screen to Home. */
-export async function chooseState(page: Page, state: string) {
+async function chooseState(page: Page, state: string) {
     await page.getByRole('searchbox').fill(state)
     await page.getByRole('radio', { name: new RegExp(`^${state},`) }).click()
     await pressButton(page, 'Use this goal')

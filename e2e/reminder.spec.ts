@@ -1,5 +1,14 @@
+import type { Page } from '@playwright/test'
+
+import { MS_PER_MINUTE } from '../src/domain/localDate'
 import { expect, test } from './fixtures'
-import { createFamily, getButton, pickDateTime } from './flows'
+import {
+    createFamily,
+    getButton,
+    openTwoPhones,
+    pickDateTime,
+    pressButton,
+} from './flows'
 
 test('acceptance check 11: a reminder set 1 minute ahead arrives with the hours to go', async ({
     openPhone,
@@ -19,4 +28,43 @@ test('acceptance check 11: a reminder set 1 minute ahead arrives with the hours 
     await expect(getButton(page, /^Time for a practice drive/)).toContainText(
         '65.0 hours to go (10.0 at night)',
     )
+})
+
+/** Allows notifications, which the reminder's switch asks for, and starts a drive 5 minutes ago. */
+async function startDriveWithNotifications(page: Page) {
+    await page.clock.install({ time: Date.now() - 5 * MS_PER_MINUTE })
+    await page.goto('/settings')
+    await page.getByRole('switch', { name: 'Weekly reminder' }).click()
+    await pressButton(page, 'Back')
+    await pressButton(page, 'Start drive')
+}
+
+function listDeliveredTitles(page: Page) {
+    return page.evaluate(() =>
+        window.standInOutput.deliveredNotifications.map(({ title }) => title),
+    )
+}
+
+test('"Still driving?" arrives after 2 hours', async ({ openPhone }) => {
+    const phone = await openPhone()
+    await createFamily(phone)
+    await startDriveWithNotifications(phone)
+
+    await phone.clock.fastForward('02:00:00')
+
+    expect(await listDeliveredTitles(phone)).toContain('Still driving?')
+})
+
+test('"Still driving?" is canceled when the other phone ends the drive', async ({
+    openPhone,
+}) => {
+    const { danaPhone, luisPhone } = await openTwoPhones(openPhone)
+    await startDriveWithNotifications(danaPhone)
+    await pressButton(luisPhone, /^Drive in progress by Dana/)
+    await pressButton(luisPhone, 'End drive')
+    await danaPhone.getByText('Luis ended this drive').waitFor()
+
+    await danaPhone.clock.fastForward('02:00:00')
+
+    expect(await listDeliveredTitles(danaPhone)).not.toContain('Still driving?')
 })

@@ -8,7 +8,10 @@ import {
     describeCapStatus,
     describeCountedNightStart,
 } from '../../domain/activeDriveNotes'
-import { splitTripDayAndNight } from '../../domain/dayNightSplit'
+import {
+    formatSunEvent,
+    splitTripDayAndNight,
+} from '../../domain/dayNightSplit'
 import { isOverdue } from '../../domain/drive'
 import { formatDuration } from '../../domain/formatDuration'
 import { describePositionSource } from '../../domain/position'
@@ -52,7 +55,10 @@ export function RunningDriveCard({ drive }: RunningDriveCardProps) {
         <Card style={styles.card}>
             <DayNightBar
                 split={split}
-                timeZone={drive.timeZone}
+                centerText={
+                    split.sunEvent &&
+                    formatSunEvent(split.sunEvent, drive.timeZone)
+                }
                 leftCaption={{
                     text: `${formatDuration(dayMinutes)} day`,
                     tone: dayMinutes > 0 ? 'day' : 'muted',

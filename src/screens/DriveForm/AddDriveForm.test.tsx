@@ -126,6 +126,21 @@ describe('Add drive', () => {
         expect(await listSyncedDrives()).toEqual([])
     })
 
+    it.each([
+        ['16:00', '16:30', 'Before 5:00 PM sunset'],
+        ['16:45', '17:15', 'Sunset 5:00 PM'],
+        ['17:30', '17:45', 'After 5:00 PM sunset'],
+    ])(
+        'captions a drive from %s to %s "%s"',
+        async (start, end, expectedCaption) => {
+            const { user } = await openAddDrive()
+
+            await pickValues(user, { Start: start, End: end })
+
+            expect(screen.getByText(expectedCaption)).toBeOnTheScreen()
+        },
+    )
+
     it('marks an end after midnight as the next day', async () => {
         const { user } = await openAddDrive()
 

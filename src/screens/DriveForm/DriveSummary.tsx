@@ -15,6 +15,7 @@ import type { Drive } from '../../domain/records'
 import { useDrives, useTeen } from '../../store/hooks'
 import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
 import { useToneColors } from '../../theme/theme'
+import { describeSunEvent } from './describeSunEvent'
 import type { DriveForm } from './useDriveForm'
 
 interface DriveSummaryProps {
@@ -39,7 +40,6 @@ export function DriveSummary({ form, earlierMinutes }: DriveSummaryProps) {
                 </AppText>
                 <DayNightBar
                     split={null}
-                    timeZone={timeZone}
                     leftCaption={{
                         text: 'Choose the times to see the minutes.',
                     }}
@@ -49,12 +49,15 @@ export function DriveSummary({ form, earlierMinutes }: DriveSummaryProps) {
     }
 
     const { startMs, endMs } = getDriveTimes(drive)
+    const split = splitDayAndNight(drive, new Date(endMs))
     return (
         <Card style={styles.card}>
             <DriveMinutes drive={drive} />
             <DayNightBar
-                split={splitDayAndNight(drive, new Date(endMs))}
-                timeZone={timeZone}
+                split={split}
+                centerText={
+                    split.sunEvent && describeSunEvent(split.sunEvent, drive)
+                }
                 leftCaption={{ text: formatTime(startMs, timeZone) }}
                 rightCaption={{ text: formatTime(endMs, timeZone) }}
             />

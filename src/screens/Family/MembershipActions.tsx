@@ -1,7 +1,9 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { AppButton } from '../../components/AppButton'
+import { IconAvatar } from '../../components/IconAvatar'
+import { ListRow } from '../../components/ListRow'
+import { RowGroup } from '../../components/RowGroup'
+import { Section } from '../../components/Section'
 import { useActions } from '../../context/StoreProvider'
 import { useFamilyCode, useOwnMember } from '../../store/hooks'
 import { CodeChangeDialog } from './CodeChangeDialog'
@@ -25,32 +27,36 @@ export function MembershipActions() {
     }
 
     return (
-        <View style={styles.buttons}>
-            {isAdult && hasCode && (
-                <AppButton
-                    mode="text"
-                    label="Replace code"
+        <Section title="Access">
+            <RowGroup>
+                {isAdult && hasCode && (
+                    <ListRow
+                        title="Replace code"
+                        leading={<IconAvatar icon="key-change" />}
+                        onPress={() => {
+                            setDialogName('replaceCode')
+                        }}
+                    />
+                )}
+                <ListRow
+                    title="Leave family"
+                    titleTone="error"
+                    leading={<IconAvatar icon="logout" tone="error" />}
                     onPress={() => {
-                        setDialogName('replaceCode')
+                        setDialogName('leave')
                     }}
                 />
-            )}
-            <AppButton
-                isDestructive
-                mode="text"
-                label="Leave family"
-                onPress={() => {
-                    setDialogName('leave')
-                }}
-            />
-            {isLastAdult && (
-                <AppButton
-                    isDestructive
-                    mode="text"
-                    label="Delete family"
-                    onPress={openDeleteDialog}
-                />
-            )}
+                {isLastAdult && (
+                    <ListRow
+                        title="Delete family"
+                        titleTone="error"
+                        leading={
+                            <IconAvatar icon="delete-outline" tone="error" />
+                        }
+                        onPress={openDeleteDialog}
+                    />
+                )}
+            </RowGroup>
             {dialogName === 'replaceCode' && (
                 <CodeChangeDialog
                     title="Replace the code?"
@@ -70,10 +76,6 @@ export function MembershipActions() {
             {dialogName === 'delete' && (
                 <DeleteFamilyDialog onDismiss={closeDialog} />
             )}
-        </View>
+        </Section>
     )
 }
-
-const styles = StyleSheet.create({
-    buttons: { alignItems: 'center' },
-})

@@ -10,6 +10,7 @@ import type { Teen } from '../../domain/records'
 import { getCountedLog } from '../../domain/totals'
 import { useDrives, useTeens } from '../../store/hooks'
 import { formatHoursOfGoal } from '../common/formatHoursOfGoal'
+import { useIsNarrow } from '../common/useIsNarrow'
 import { PersonRow } from './PersonRow'
 import { TeenDialog } from './TeenDialog'
 
@@ -58,16 +59,14 @@ function TeenRow({ teen }: TeenRowProps) {
     const [isDialogOpen, setIsDialogOpen] = useState(false)
     const log = getCountedLog(teen, useDrives(teen.id))
     const { total } = calculateProgress(log)
-    const hours = formatHoursOfGoal(total)
-    // A narrow row wraps before the hours, not inside them.
-    const unbreakableHours = `${hours} hours`.replaceAll(' ', '\u00a0')
+    const separator = useIsNarrow() ? '\n' : ' · '
 
     return (
         <>
             <PersonRow
                 kind="teens"
                 person={teen}
-                description={`${log.goal.name} · ${unbreakableHours}`}
+                description={`${log.goal.name}${separator}${formatHoursOfGoal(total)} hours`}
                 onPress={() => {
                     setIsDialogOpen(true)
                 }}

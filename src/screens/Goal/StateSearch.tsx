@@ -1,7 +1,11 @@
-import { Searchbar } from 'react-native-paper'
+import { StyleSheet, TextInput, View } from 'react-native'
+import { Icon } from 'react-native-paper'
 
-import { FIXED_LAYOUT_MAX_FONT_SCALE } from '../../theme/metrics'
+import { HeaderAction } from '../../components/HeaderAction'
+import { FIXED_LAYOUT_MAX_FONT_SCALE, GUTTER } from '../../theme/metrics'
 import { useAppTheme } from '../../theme/theme'
+
+const HEIGHT = 56
 
 interface StateSearchProps {
     query: string
@@ -10,6 +14,7 @@ interface StateSearchProps {
     onFocus: () => void
 }
 
+/** Not Paper's Searchbar, whose two buttons are 40 dp and cannot be resized. */
 export function StateSearch({
     query,
     placeholder,
@@ -18,26 +23,50 @@ export function StateSearch({
 }: StateSearchProps) {
     const { colors } = useAppTheme()
     return (
-        <Searchbar
-            role="searchbox"
-            accessibilityRole={undefined}
-            aria-label="Search states"
-            searchAccessibilityLabel="Show all states"
-            clearAccessibilityLabel="Clear search"
-            placeholder={placeholder}
-            placeholderTextColor={colors.onSurfaceVariant}
-            autoCorrect={false}
-            maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
-            value={query}
-            onChangeText={onChangeQuery}
-            onFocus={onFocus}
-            onIconPress={() => {
-                onChangeQuery('')
-            }}
-            // `right` removes the clear button, which Paper otherwise only makes transparent.
-            right={query === '' ? () => null : undefined}
-            style={{ backgroundColor: colors.bar }}
-            inputStyle={{ color: colors.onSurface }}
-        />
+        <View style={[styles.bar, { backgroundColor: colors.bar }]}>
+            <Icon source="magnify" size={24} color={colors.onSurfaceVariant} />
+            <TextInput
+                role="searchbox"
+                aria-label="Search states"
+                placeholder={placeholder}
+                placeholderTextColor={colors.onSurfaceVariant}
+                selectionColor={colors.primary}
+                autoCorrect={false}
+                returnKeyType="search"
+                maxFontSizeMultiplier={FIXED_LAYOUT_MAX_FONT_SCALE}
+                value={query}
+                onChangeText={onChangeQuery}
+                onFocus={onFocus}
+                style={[styles.input, { color: colors.onSurface }]}
+            />
+            {query !== '' && (
+                <HeaderAction
+                    icon="close"
+                    label="Clear search"
+                    onPress={() => {
+                        onChangeQuery('')
+                    }}
+                />
+            )}
+        </View>
     )
 }
+
+const styles = StyleSheet.create({
+    bar: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        borderRadius: HEIGHT / 2,
+        paddingLeft: GUTTER,
+        paddingRight: 4,
+    },
+    input: {
+        flex: 1,
+        minWidth: 0,
+        height: HEIGHT,
+        fontSize: 16,
+        outlineWidth: 0,
+        outlineStyle: 'solid',
+    },
+})

@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native'
-import { Divider } from 'react-native-paper'
-
 import { NoTeenState } from '../../components/NoTeenState'
 import { ScreenLayout } from '../../components/ScreenLayout'
 import { TabHeader } from '../../components/TabHeader'
@@ -10,7 +7,6 @@ import { getCountedLog } from '../../domain/totals'
 import { useStartDrive } from '../../hooks/useStartDrive'
 import { useToday } from '../../hooks/useToday'
 import { useDrives, useSelectedTeen } from '../../store/hooks'
-import { GUTTER } from '../../theme/metrics'
 import { AdSlot } from './AdSlot'
 import { CategoryCards } from './CategoryCards'
 import { DriveControl } from './DriveControl'
@@ -53,14 +49,7 @@ function TeenHome({ teen }: TeenHomeProps) {
             <ScreenLayout
                 isTab
                 header={<TabHeader />}
-                footer={
-                    isButtonPinned && (
-                        <>
-                            <Divider bold style={styles.footerEdge} />
-                            {driveControl}
-                        </>
-                    )
-                }
+                footer={isButtonPinned && driveControl}
             >
                 <SummaryCard log={log} today={today} />
                 <CategoryCards
@@ -80,8 +69,3 @@ function TeenHome({ teen }: TeenHomeProps) {
         </>
     )
 }
-
-const styles = StyleSheet.create({
-    // Cancels the footer's padding, so that the content scrolls out of view at this line.
-    footerEdge: { marginHorizontal: -GUTTER, marginTop: -8, marginBottom: 2 },
-})

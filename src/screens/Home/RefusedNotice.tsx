@@ -5,23 +5,19 @@ import { Notice } from '../../components/Notice'
 import { RowGroup } from '../../components/RowGroup'
 import { useActions } from '../../context/StoreProvider'
 import { formatCount } from '../../domain/formatDuration'
-import type { Drive } from '../../domain/records'
 import { useUnsentRecords } from '../../store/hooks'
 import type { UnsentRecord } from '../../store/unsentRecords'
 import { describeUnsentRecord } from '../common/describeUnsentRecord'
 
 const MAX_ROW_COUNT = 3
 
-function getDriveHref({ id, status, deleted }: Drive): Href {
-    if (deleted) return { pathname: '/recently-deleted' }
-    const pathname = status === 'running' ? '/active-drive' : '/drive'
-    return { pathname, params: { driveId: id } }
-}
-
 /** The screen on which the record can be corrected. */
 function getRecordHref({ kind, record }: UnsentRecord): Href {
-    if (kind === 'drives') return getDriveHref(record)
-    return { pathname: kind === 'skillTicks' ? '/skills' : '/family' }
+    if (kind === 'skillTicks') return { pathname: '/skills' }
+    if (kind !== 'drives') return { pathname: '/family' }
+    if (record.deleted) return { pathname: '/recently-deleted' }
+    const pathname = record.status === 'running' ? '/active-drive' : '/drive'
+    return { pathname, params: { driveId: record.id } }
 }
 
 /** The changes that the server refused, each with its reason. */

@@ -1,11 +1,10 @@
 import { useWindowDimensions } from 'react-native'
 
 import { useHasLargeText } from '../../hooks/useHasLargeText'
+import { useIsNarrow } from '../common/useIsNarrow'
 
 /** The window height, at the default text size, that fits the tallest cards above the button. */
 const MIN_INLINE_BUTTON_HEIGHT = 800
-/** The window width, at the default text size, that fits a small ring beside its text. */
-const MIN_REGULAR_WIDTH = 372
 
 interface HomeLayout {
     /** Whether Start drive stays at the bottom of the screen instead of following the cards. */
@@ -16,13 +15,14 @@ interface HomeLayout {
 }
 
 export function useHomeLayout(): HomeLayout {
-    const { width, height, fontScale } = useWindowDimensions()
+    const { height, fontScale } = useWindowDimensions()
+    const isNarrow = useIsNarrow()
     const hasLargeText = useHasLargeText()
     // Smaller text does not shrink the rings.
     const scale = Math.max(1, fontScale)
     return {
         isButtonPinned: height / scale < MIN_INLINE_BUTTON_HEIGHT,
-        isNarrow: width / scale < MIN_REGULAR_WIDTH,
+        isNarrow,
         hasLargeText,
     }
 }

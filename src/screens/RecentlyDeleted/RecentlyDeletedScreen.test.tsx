@@ -87,7 +87,7 @@ describe('a drive that would overlap', () => {
         note: 'To school',
     })
 
-    it('stays deleted, with a message that names the other drive', async () => {
+    it('is refused with a message that names the other drive', async () => {
         const { user } = await renderRecentlyDeleted({
             drives: [DELETED_DRIVE, otherDrive],
         })
@@ -96,7 +96,16 @@ describe('a drive that would overlap', () => {
 
         expect(screen.getByText('Overlaps another drive')).toBeOnTheScreen()
         expect(screen.getByText(/10:15 – 10:45 AM/)).toBeOnTheScreen()
+    })
+
+    it('stays deleted', async () => {
+        const { user } = await renderRecentlyDeleted({
+            drives: [DELETED_DRIVE, otherDrive],
+        })
+        await user.press(getButton(/^Restore Tue, Jan 5/))
+
         await user.press(getButton('Close'))
+
         expect(getButton(/^Restore Tue, Jan 5/)).toBeVisible()
     })
 
