@@ -5,8 +5,10 @@ import { TextField } from '../../components/TextField'
 import { MAX_NOTE_LENGTH } from '../../domain/limits'
 import { countCharacters } from '../../domain/textInput'
 
-/** A low estimate for the narrowest phone, so that the field never clips its text. */
-const CHARACTERS_PER_LINE = 26
+/** A high estimate, so that the field never clips its text. */
+const CHARACTER_WIDTH = 10
+/** The screen's gutters and the field's padding. */
+const HORIZONTAL_INSET = 64
 const MAX_LINE_COUNT = 16
 
 interface NoteFieldProps {
@@ -18,9 +20,9 @@ interface NoteFieldProps {
 /** Has no `maxLength`, which would silently cut pasted text. */
 export function NoteField({ note, error, onChange }: NoteFieldProps) {
     const characterCount = countCharacters(note)
-    const { fontScale } = useWindowDimensions()
-    const lineCount =
-        1 + Math.floor((characterCount * fontScale) / CHARACTERS_PER_LINE)
+    const { width, fontScale } = useWindowDimensions()
+    const textWidth = characterCount * CHARACTER_WIDTH * fontScale
+    const lineCount = 1 + Math.floor(textWidth / (width - HORIZONTAL_INSET))
 
     return (
         <View style={styles.field}>
