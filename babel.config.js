@@ -7,7 +7,9 @@ module.exports = {
     env: {
         // Metro enables the React Compiler from app.config.ts; Jest does not read that file.
         test: {
-            plugins: [['babel-plugin-react-compiler', { sources: isAppSource }]],
+            plugins: [
+                ['babel-plugin-react-compiler', { sources: isAppSource }],
+            ],
         },
     },
 }
