@@ -12,7 +12,7 @@ function createProject(platform) {
     return {
         displayName: platform,
         preset: `jest-expo/${platform}`,
-        roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+        roots: ['<rootDir>/src', '<rootDir>/test'],
         testPathIgnorePatterns: ['<rootDir>/test/integration/'],
         resolver: 'react-native-reanimated/jest/resolver',
         setupFiles: ['react-native-gesture-handler/jestSetup'],
