@@ -41,8 +41,10 @@ export function setKeyboardHeight(height: number) {
     )
 }
 
-/** Jest performs no layout. */
-export async function reportLayout(view, layout = {}) {
+/** Jest performs no layout. Reports one to `element`, or to its nearest ancestor that listens. */
+export async function reportLayout(element, layout = {}) {
+    let view = element
+    while (!view.props.onLayout) view = view.parent
     await fireEvent(view, 'layout', { nativeEvent: { layout } })
 }
 
