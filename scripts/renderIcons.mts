@@ -1,7 +1,8 @@
 // Renders the drawings in assets/source to the PNG files that the app config and the stores use.
 import { chromium } from '@playwright/test'
-import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
+
+import { executablePath } from '../e2e/chromium.ts'
 
 interface IconFile {
     path: string
@@ -71,10 +72,6 @@ const ICON_FILES: IconFile[] = [
     },
 ]
 
-// eslint-disable-next-line sonarjs/no-os-command-from-path -- The README requires Chromium on PATH.
-const executablePath = execFileSync('which', ['chromium'], {
-    encoding: 'utf8',
-}).trim()
 const browser = await chromium.launch({ executablePath })
 const page = await browser.newPage()
 

@@ -76,7 +76,7 @@ describe('countDraftDrive', () => {
         ).toMatchObject({ counted: { totalMinutes: 100 }, note: null })
     })
 
-    it('says when a night drive takes the place of the day’s earlier minutes', () => {
+    it('says when a night drive displaces the day’s earlier minutes', () => {
         const draft = buildDrive({
             start: '2027-01-05T20:00-05:00',
             minutes: 60,

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText'
 import type { Tone } from '../../theme/theme'
 
 /** Labels share a fixed width, so larger text would collide. */
-const MAX_FONT_SCALE = 1.2
+const CHART_MAX_FONT_SCALE = 1.2
 
 interface ChartLabelProps {
     text: string
@@ -17,7 +17,7 @@ export function ChartLabel({ text, tone = 'muted', style }: ChartLabelProps) {
         <AppText
             tone={tone}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={CHART_MAX_FONT_SCALE}
             style={[styles.label, style]}
         >
             {text}
